@@ -1,0 +1,9 @@
+import type { profilesContract } from "../../../domain/contract/profiles";
+import type { ServerModule } from "../serverModule";
+import { chooseMode } from "./chooseMode";
+import { saveLocation } from "./saveLocation";
+import { saveProfile } from "./saveProfile";
+
+export const profilesModule: ServerModule<typeof profilesContract> = {
+  handlers: { chooseMode, saveProfile, saveLocation },
+};
