@@ -1,0 +1,34 @@
+import { createHash } from "node:crypto";
+import sharp from "sharp";
+import { DaylitError } from "../../../domain/errors";
+import { type Bitmap, renderBitmap } from "./bitmap";
+import { decodeHeic } from "./decodeHeic";
+import { detectImageFormat, toBuffer } from "./imageFormat";
+
+// Each upload is a different image, so the libvips operation cache would only hold memory.
+sharp.cache(false);
+
+/**
+ * `PhotoChecker.check` takes a path, so the checker cannot hand its bitmap to `renderCopies`.
+ * Keeping the latest result lets both use one decode.
+ */
+let latestDecode: { digest: string; bitmap: Bitmap } | undefined;
+
+async function decodeFile(file: Buffer): Promise<Bitmap> {
+  try {
+    if (detectImageFormat(file) === "heic") return await decodeHeic(file);
+    // Some phones write JPEGs that decode completely but with a warning.
+    return await renderBitmap(sharp(file, { failOn: "error", autoOrient: true }));
+  } catch (error) {
+    throw new DaylitError("photo_damaged", { cause: error });
+  }
+}
+
+/** Decodes a file that passed `validateImage`. Throws `photo_damaged` if decoding fails. */
+export async function decodeImage(bytes: Uint8Array): Promise<Bitmap> {
+  const digest = createHash("sha256").update(bytes).digest("hex");
+  if (latestDecode?.digest === digest) return latestDecode.bitmap;
+  const bitmap = await decodeFile(toBuffer(bytes));
+  latestDecode = { digest, bitmap };
+  return bitmap;
+}
