@@ -1,3 +1,5 @@
+import { MINUTE_MS } from "./time";
+
 export const MIN_AGE = 18;
 export const MAX_AGE = 99;
 export const MIN_DISTANCE_KM = 5;
@@ -20,6 +22,8 @@ export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
 export const MAX_PHOTO_MEGAPIXELS = 110;
 export const MIN_PHOTO_SIDE_PIXELS = 320;
 export const MEDIA_URL_TTL_MINUTES = 15;
+/** How often the app requests photo URLs again, so that none expires on screen. */
+export const MEDIA_REFRESH_MS = (MEDIA_URL_TTL_MINUTES / 2) * MINUTE_MS;
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_TTL_MINUTES = 10;

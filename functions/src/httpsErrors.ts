@@ -14,13 +14,13 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   limit_reached: "resource-exhausted",
 };
 
-/** Converts `error` for the wire. The message is the `ErrorCode`; unexpected errors are logged. */
+/** Converts `error` for the wire. `details.code` is the `ErrorCode`; unexpected errors are logged. */
 export function toHttpsError(error: unknown): HttpsError {
   if (!(error instanceof DaylitError)) {
     logger.error("Unhandled error in a request handler", error);
-    return new HttpsError("internal", "internal");
+    return new HttpsError("internal", "internal", { code: "internal" });
   }
   const status = STATUS_BY_ERROR_CODE[error.code] ?? "failed-precondition";
-  const details = error.cause instanceof z.ZodError ? z.prettifyError(error.cause) : undefined;
-  return new HttpsError(status, error.code, details);
+  const issues = error.cause instanceof z.ZodError ? z.prettifyError(error.cause) : undefined;
+  return new HttpsError(status, error.code, { code: error.code, issues });
 }

@@ -1,0 +1,68 @@
+import NetInfo from "@react-native-community/netinfo";
+import { StatusBar } from "expo-status-bar";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import ErrorState from "./components/kit/ErrorState";
+import PlatformRoot from "./components/kit/PlatformRoot";
+import Screen from "./components/kit/Screen";
+import ToastHost from "./components/kit/ToastHost";
+import { colors } from "./constants/theme";
+import { CallProvider } from "./context/CallContext";
+import { MatchesProvider } from "./context/MatchesContext";
+import { OutboxProvider } from "./context/OutboxContext";
+import { QueryProvider } from "./context/QueryProvider";
+import { ServicesContext, type Services } from "./context/ServicesContext";
+import { SessionProvider, useSession } from "./context/SessionContext";
+import { useAppFonts } from "./hooks/useAppFonts";
+import RootNavigator from "./navigation/RootNavigator";
+import LaunchScreen from "./screens/LaunchScreen";
+
+// NetInfo's reachability probe would contact a third party. Our own requests decide instead.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+function SessionGate() {
+  const session = useSession();
+  const areFontsReady = useAppFonts();
+
+  if (!areFontsReady || session.status === "loading") return <LaunchScreen />;
+  if (session.status === "failed") {
+    return (
+      <Screen>
+        <ErrorState error={session.error} onRetry={session.retry} />
+      </Screen>
+    );
+  }
+  if (session.status === "signedOut") {
+    return (
+      <QueryProvider>
+        <RootNavigator account={null} />
+      </QueryProvider>
+    );
+  }
+  return (
+    <QueryProvider key={session.user.id}>
+      <MatchesProvider>
+        <OutboxProvider>
+          <CallProvider>
+            <RootNavigator account={session} />
+          </CallProvider>
+        </OutboxProvider>
+      </MatchesProvider>
+    </QueryProvider>
+  );
+}
+
+export default function App({ services }: { services: Services }) {
+  return (
+    <PlatformRoot>
+      <SafeAreaProvider style={{ backgroundColor: colors.tint, overflow: "hidden" }}>
+        <ServicesContext value={services}>
+          <SessionProvider>
+            <SessionGate />
+          </SessionProvider>
+        </ServicesContext>
+        <ToastHost />
+        <StatusBar style="dark" />
+      </SafeAreaProvider>
+    </PlatformRoot>
+  );
+}

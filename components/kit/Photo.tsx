@@ -1,0 +1,31 @@
+import { Image, type ImageProps } from "expo-image";
+import { colors } from "../../constants/theme";
+import { useReducedMotion } from "../../hooks/useReducedMotion";
+
+interface PhotoProps extends Pick<ImageProps, "style" | "contentFit"> {
+  url: string;
+  /** Omit it if the text beside the photo already names the person. */
+  label?: string;
+}
+
+const FADE_MS = 200;
+/** Faces are mostly in the upper part of a portrait, so a crop takes more from the bottom. */
+const CROP_POSITION = { top: "30%", left: "50%" } as const;
+
+export default function Photo({ url, label = "", contentFit = "cover", style }: PhotoProps) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Image
+      accessibilityLabel={label}
+      accessible={label !== ""}
+      // The signature in the query changes, but the bytes at a path never do.
+      source={{ uri: url, cacheKey: url.split("?")[0] }}
+      // Other members' photos are never written to the phone's disk.
+      cachePolicy="memory"
+      contentFit={contentFit}
+      contentPosition={contentFit === "cover" ? CROP_POSITION : "center"}
+      transition={isMotionReduced ? 0 : FADE_MS}
+      style={[{ backgroundColor: colors.field }, style]}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { useRef } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { colors, radii, sizes } from "../../constants/theme";
+
+export interface ThumbValue {
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+}
+
+interface SliderThumbProps extends ThumbValue {
+  min: number;
+  max: number;
+  step: number;
+  pointsPerUnit: number;
+  offset: number;
+  isOnTop?: boolean;
+}
+
+/** Keyed by screen-reader action and by keyboard key. */
+const STEP_COUNTS: Record<string, number> = {
+  increment: 1,
+  decrement: -1,
+  ArrowRight: 1,
+  ArrowLeft: -1,
+  End: Infinity,
+  Home: -Infinity,
+};
+
+export default function SliderThumb({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  step,
+  pointsPerUnit,
+  offset,
+  isOnTop = false,
+}: SliderThumbProps) {
+  const dragStart = useRef({ pageX: 0, value });
+
+  function setValue(rawValue: number) {
+    const nextValue = Math.min(max, Math.max(min, Math.round(rawValue / step) * step));
+    if (nextValue !== value) onChange(nextValue);
+  }
+
+  function applyStep(actionName: string) {
+    const stepCount = STEP_COUNTS[actionName];
+    if (stepCount !== undefined) setValue(value + stepCount * step);
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={String(value)}
+      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+      onAccessibilityAction={(event) => applyStep(event.nativeEvent.actionName)}
+      {...Platform.select({ web: { onKeyDown: (event: KeyboardEvent) => applyStep(event.key) } })}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={({ nativeEvent }) => {
+        dragStart.current = { pageX: nativeEvent.pageX, value };
+        // On Android, true keeps the surrounding scroll view from taking the gesture.
+        return true;
+      }}
+      onResponderMove={({ nativeEvent }) => {
+        const start = dragStart.current;
+        setValue(start.value + (nativeEvent.pageX - start.pageX) / pointsPerUnit);
+      }}
+      style={[styles.touchTarget, { left: offset, zIndex: isOnTop ? 1 : 0 }]}
+    >
+      <View style={styles.thumb} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    position: "absolute",
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    padding: 8,
+    borderRadius: radii.full,
+    cursor: "pointer",
+    userSelect: "none",
+  },
+  thumb: {
+    flex: 1,
+    borderRadius: radii.full,
+    borderWidth: 3,
+    borderColor: colors.accent,
+    backgroundColor: colors.page,
+  },
+});

@@ -1,0 +1,3 @@
+export default function NotificationPrompt(props: { onDone: () => void }) {
+  return props && null;
+}

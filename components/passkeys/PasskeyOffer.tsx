@@ -1,0 +1,3 @@
+export default function PasskeyOffer(props: { onDone: () => void }) {
+  return props && null;
+}

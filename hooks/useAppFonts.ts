@@ -1,0 +1,18 @@
+import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
+import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
+import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
+import { Fraunces_600SemiBold } from "@expo-google-fonts/fraunces/600SemiBold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useFonts } from "expo-font";
+
+/** Returns true once loading has settled. If it failed, text uses the system font. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts({
+    Figtree_400Regular,
+    Figtree_600SemiBold,
+    Figtree_700Bold,
+    Fraunces_600SemiBold,
+    ...Ionicons.font,
+  });
+  return isLoaded || error !== null;
+}

@@ -1,0 +1,60 @@
+import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { colors } from "../constants/theme";
+import type { Account } from "../networking/session";
+import { getInitialRouteNames, getStage, type Stage } from "./stages";
+import { memberRoutes } from "./memberRoutes";
+import { moderationRoutes, noticeRoutes, reportRoutes } from "./safetyRoutes";
+import { informationRoutes, settingsRoutes } from "./settingsRoutes";
+import { signInRoutes } from "./signInRoutes";
+import { Stack } from "./Stack";
+
+interface RootNavigatorProps {
+  account: Account | null;
+}
+
+const THEME: Theme = {
+  ...DefaultTheme,
+  colors: {
+    primary: colors.accent,
+    background: colors.tint,
+    card: colors.page,
+    text: colors.text,
+    border: colors.line,
+    notification: colors.nudge,
+  },
+};
+
+const ROUTES_BY_STAGE: Record<Stage, React.JSX.Element> = {
+  signIn: signInRoutes,
+  notice: noticeRoutes,
+  onboarding: noticeRoutes,
+  member: memberRoutes,
+};
+
+/** The account's state decides which screens exist. A change of stage starts a new history. */
+export default function RootNavigator({ account }: RootNavigatorProps) {
+  const stage = getStage(account);
+  const canModerate = account?.user.role === "moderator" && stage !== "notice";
+  const routes = getInitialRouteNames(account).map((name) => ({ name }));
+
+  return (
+    <NavigationContainer
+      key={stage}
+      theme={THEME}
+      initialState={{ routes }}
+      // A screen's name in the browser's history could reveal what the member was doing.
+      documentTitle={{ formatter: () => "Daylit" }}
+    >
+      <Stack.Navigator
+        // The full-screen back swipe of iOS would compete with the sliders.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      >
+        {ROUTES_BY_STAGE[stage]}
+        {account && reportRoutes}
+        {account && settingsRoutes}
+        {canModerate && moderationRoutes}
+        {informationRoutes}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,8 @@
+import AccountNoticeScreen from "../screens/safety/AccountNoticeScreen";
+import { Stack } from "./Stack";
+
+export const noticeRoutes = <Stack.Screen name="AccountNotice" component={AccountNoticeScreen} />;
+
+export const reportRoutes = <></>;
+
+export const moderationRoutes = <></>;

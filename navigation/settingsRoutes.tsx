@@ -1,0 +1,5 @@
+/** Open to every signed-in account. */
+export const settingsRoutes = <></>;
+
+/** Open to everyone. */
+export const informationRoutes = <></>;

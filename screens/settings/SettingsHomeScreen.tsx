@@ -1,0 +1,5 @@
+import Screen from "../../components/kit/Screen";
+
+export default function SettingsHomeScreen() {
+  return <Screen title="Daylit" />;
+}
