@@ -1,0 +1,36 @@
+import { readFileSync } from "node:fs";
+import type { Clock, ServerAdapters } from "../../functions/src/interfaces";
+import { APP_URL, DESK_URL } from "../addresses";
+import { createConfigurableChecker } from "./configurableChecker";
+import { createDiskMediaStore, type DiskMediaOptions } from "./diskMediaStore";
+import { createRecordingMailer } from "./recordingMailer";
+import { createRecordingPushService } from "./recordingPushService";
+import type { StatePaths } from "./statePaths";
+
+export const MEDIA_ROUTE = "/media";
+
+const clock: Clock = { now: Date.now };
+
+export function getDiskMediaOptions(paths: StatePaths): DiskMediaOptions {
+  return {
+    directory: paths.media,
+    baseUrl: `${DESK_URL}${MEDIA_ROUTE}`,
+    signingKey: readFileSync(paths.secretKey, "utf8"),
+    clock,
+  };
+}
+
+export function createStandIns(paths: StatePaths): ServerAdapters {
+  return {
+    photoChecker: createConfigurableChecker(paths.checkerMode),
+    mediaStore: createDiskMediaStore(getDiskMediaOptions(paths)),
+    pushService: createRecordingPushService(paths.pushes, clock),
+    mailer: createRecordingMailer(paths.mail, clock),
+    clock,
+    settings: {
+      hashKey: readFileSync(paths.secretKey, "utf8"),
+      passkeys: { relyingPartyId: new URL(APP_URL).hostname, origins: [APP_URL] },
+      relay: null,
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+import { resolveFromRoot } from "../../../scripts/paths";
+import { VIEWPORTS } from "./browserOptions";
+
+const FAILING_IMPACTS = ["serious", "critical"];
+
+function waitForAssets(page) {
+  return page.waitForFunction(
+    () =>
+      document.fonts.status === "loaded" &&
+      [...document.images].every((image) => {
+        const { top, left, width } = image.getBoundingClientRect();
+        // A lazy image outside the viewport never starts loading.
+        return image.complete || width === 0 || top >= innerHeight || left >= innerWidth;
+      }),
+  );
+}
+
+async function findAccessibilityViolations(page) {
+  // Legacy mode skips the extra page that axe opens for cross-origin frames; the app has none.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
+
+async function writeScreenshot(page, fileName, viewport) {
+  await page.setViewportSize(viewport);
+  await waitForAssets(page);
+  const path = resolveFromRoot("artifacts/screens", `${fileName}.png`);
+  await page.screenshot({ path, animations: "disabled" });
+}
+
+/**
+ * Writes artifacts/screens/`name`.png and fails the test on a serious or critical axe finding.
+ * `allSizes` also writes `name`.small.png and `name`.desktop.png.
+ */
+export async function captureScreen(page, name, { allSizes = false } = {}) {
+  await writeScreenshot(page, name, VIEWPORTS.phone);
+  expect.soft(await findAccessibilityViolations(page), `axe findings on ${name}`).toEqual([]);
+  if (!allSizes) return;
+  await writeScreenshot(page, `${name}.small`, VIEWPORTS.small);
+  await writeScreenshot(page, `${name}.desktop`, VIEWPORTS.desktop);
+  await page.setViewportSize(VIEWPORTS.phone);
+}
