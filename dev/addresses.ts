@@ -17,3 +17,4 @@ export const APP_URL = `http://localhost:${PORTS.app}`;
 export const DESK_URL = `http://${LOOPBACK_HOST}:${PORTS.desk}`;
 export const AUTH_URL = `http://${LOOPBACK_HOST}:${PORTS.auth}`;
 export const FIRESTORE_URL = `http://${LOOPBACK_HOST}:${PORTS.firestore}`;
+export const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1`;

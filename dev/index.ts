@@ -5,15 +5,10 @@ import { createElement } from "react";
 import App from "../App";
 import type { Services } from "../context/ServicesContext";
 import { createBackend } from "../networking/backend";
-import { LOOPBACK_HOST, PORTS, PROJECT_ID } from "./addresses";
+import { API_KEY, AUTH_URL, FUNCTIONS_URL, LOOPBACK_HOST, PORTS, PROJECT_ID } from "./addresses";
 
-const backend = createBackend(
-  { projectId: PROJECT_ID, apiKey: "demo-api-key" },
-  `http://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1`,
-);
-connectAuthEmulator(backend.auth, `http://${LOOPBACK_HOST}:${PORTS.auth}`, {
-  disableWarnings: true,
-});
+const backend = createBackend({ projectId: PROJECT_ID, apiKey: API_KEY }, FUNCTIONS_URL);
+connectAuthEmulator(backend.auth, AUTH_URL, { disableWarnings: true });
 connectFirestoreEmulator(backend.firestore, LOOPBACK_HOST, PORTS.firestore);
 
 const services: Services = {

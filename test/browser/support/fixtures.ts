@@ -1,9 +1,10 @@
 /* eslint-disable no-empty-pattern -- Playwright requires a destructured first parameter. */
 import { test as baseTest, expect } from "@playwright/test";
+import { APP_URL } from "../../../dev/addresses";
 import { createConsoleErrorLog } from "./consoleErrors";
 import { goOnline } from "./network";
 import { connectToServer } from "./server";
-import { createSignedInStorageState } from "./session";
+import { createAuthStorageEntry } from "./session";
 
 export const test = baseTest.extend({
   server: async ({}, use) => {
@@ -38,10 +39,13 @@ export const test = baseTest.extend({
     await Promise.all(contexts.map((context) => context.close()));
   },
 
-  /** Like `openApp`, with `member` already signed in. */
+  /** Like `openApp`, signed in as `member`. `showPrompts` keeps the first-run sheets. */
   openAs: async ({ server, openApp }, use) => {
-    await use(async (member, options = {}) =>
-      openApp({ ...options, storageState: await createSignedInStorageState(server.auth, member) }),
-    );
+    await use(async (member, { showPrompts = false, ...options } = {}) => {
+      const localStorage = [await createAuthStorageEntry(server.auth, member)];
+      if (!showPrompts) localStorage.push({ name: "promptStep", value: JSON.stringify("done") });
+      const storageState = { cookies: [], origins: [{ origin: APP_URL, localStorage }] };
+      return openApp({ ...options, storageState });
+    });
   },
 });

@@ -1,4 +1,4 @@
-import { API_KEY, APP_URL, AUTH_URL } from "../../../dev/addresses";
+import { API_KEY, AUTH_URL } from "../../../dev/addresses";
 import { SECOND_MS } from "../../../domain/time";
 
 const SIGN_IN_URL = `${AUTH_URL}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=${API_KEY}`;
@@ -15,8 +15,8 @@ export async function createSession(auth, member) {
   return response.json();
 }
 
-/** Returns the browser storage that Firebase Auth leaves after `member` has signed in. */
-export async function createSignedInStorageState(auth, member) {
+/** Returns the localStorage entry that Firebase Auth leaves after `member` has signed in. */
+export async function createAuthStorageEntry(auth, member) {
   const { idToken, refreshToken, expiresIn } = await createSession(auth, member);
   const user = {
     uid: member.userId,
@@ -29,6 +29,5 @@ export async function createSignedInStorageState(auth, member) {
       expirationTime: Date.now() + Number(expiresIn) * SECOND_MS,
     },
   };
-  const entry = { name: `firebase:authUser:${API_KEY}:[DEFAULT]`, value: JSON.stringify(user) };
-  return { cookies: [], origins: [{ origin: APP_URL, localStorage: [entry] }] };
+  return { name: `firebase:authUser:${API_KEY}:[DEFAULT]`, value: JSON.stringify(user) };
 }
