@@ -7,3 +7,11 @@ export function calculateAge(birthDate: string, date: string): number {
   const hasHadBirthday = date.slice(5) >= birthDate.slice(5);
   return hasHadBirthday ? yearCount : yearCount - 1;
 }
+
+/**
+ * Returns the bound for text comparison: someone is at least `age` on `date` if their birth date
+ * sorts at or before it. It can be 29 February of a common year.
+ */
+export function getLatestBirthDate(age: number, date: string): string {
+  return `${Number(date.slice(0, 4)) - age}${date.slice(4)}`;
+}

@@ -22,6 +22,9 @@ export interface AnsweredNudge {
 
 export interface NudgesReceived {
   unansweredCount: number;
+  /** True if counting stopped at its read limit. Calling again counts the rest. */
+  isCounting: boolean;
+  /** The most recent answered Nudges, newest first. */
   answered: AnsweredNudge[];
 }
 

@@ -15,6 +15,8 @@ export interface MatchDocument {
    * account deletion, and otherwise none, so that every way of losing a match looks the same.
    */
   viewerProfileIds: string[];
+  /** Each profile's name when the match was made, keyed by profile id. Deletion removes one. */
+  displayNames: Record<string, string>;
   mode: Mode;
   state: "active" | "paused" | "ended";
   band: DistanceBand;

@@ -6,6 +6,7 @@ import type { StoredTimestamp } from "../../../domain/time";
 interface NewMatch {
   profileAId: string;
   profileBId: string;
+  displayNames: MatchDocument["displayNames"];
   mode: Mode;
   band: DistanceBand;
   createdAt: StoredTimestamp;

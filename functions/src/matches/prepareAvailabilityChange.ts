@@ -7,19 +7,7 @@ import type { Dependencies } from "../dependencies";
 import { readProfiles } from "../profiles/readProfiles";
 import { writeProfile } from "../profiles/writeProfile";
 import { readDocuments, type ApplyWrites } from "../transactions";
-
-async function readOpenMatches(
-  { collections }: Dependencies,
-  transaction: Transaction,
-  user: UserDocument,
-): Promise<MatchDocument[]> {
-  const profileIds = Object.values(user.profileIds);
-  if (profileIds.length === 0) return [];
-  const query = collections.matches
-    .where("profileIds", "array-contains-any", profileIds)
-    .where("state", "in", ["active", "paused"]);
-  return (await transaction.get(query)).docs.map((snapshot) => snapshot.data());
-}
+import { readOpenMatches } from "./readOpenMatches";
 
 /** Returns those of `matches` in which both `user` and the other person are available. */
 async function filterAvailableMatches(
