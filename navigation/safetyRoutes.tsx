@@ -1,3 +1,4 @@
+import ModeratorConsoleScreen from "../screens/moderation/ModeratorConsoleScreen";
 import AccountNoticeScreen from "../screens/safety/AccountNoticeScreen";
 import { Stack } from "./Stack";
 
@@ -5,4 +6,6 @@ export const noticeRoutes = <Stack.Screen name="AccountNotice" component={Accoun
 
 export const reportRoutes = <></>;
 
-export const moderationRoutes = <></>;
+export const moderationRoutes = (
+  <Stack.Screen name="ModeratorConsole" component={ModeratorConsoleScreen} />
+);
