@@ -1,3 +1,7 @@
+import type { accountsContract } from "../../../domain/contract/accounts";
 import type { ServerModule } from "../serverModule";
+import { createAccount } from "./createAccount";
 
-export const accountsModule: ServerModule = { handlers: {} };
+export const accountsModule: ServerModule<typeof accountsContract> = {
+  handlers: { createAccount },
+};

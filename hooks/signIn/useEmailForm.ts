@@ -1,0 +1,32 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useController, useForm } from "react-hook-form";
+import { getErrorMessage } from "../../constants/errorMessages";
+import { authContract } from "../../domain/contract/auth";
+import { useCallableMutation } from "../useCallable";
+
+/** Sends a sign-in code, then calls `onCodeSent` with the normalized address. */
+export function useEmailForm(onCodeSent: (email: string) => void) {
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(authContract.sendSignInCode.input),
+    defaultValues: { email: "" },
+  });
+  const { field, fieldState } = useController({ control, name: "email" });
+  const sending = useCallableMutation("sendSignInCode", {
+    meta: { isErrorShownInline: true },
+    onSuccess: (_result, { email }) => onCodeSent(email),
+    onError: (error) => setError("email", { message: getErrorMessage(error) }),
+  });
+
+  function submitForm() {
+    // The keyboard's return key stays enabled while the button is loading.
+    if (!sending.isPending) void handleSubmit((values) => sending.mutate(values))();
+  }
+
+  return {
+    email: field.value,
+    errorMessage: fieldState.error?.message,
+    isSending: sending.isPending,
+    changeEmail: field.onChange,
+    submitForm,
+  };
+}
