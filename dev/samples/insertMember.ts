@@ -4,6 +4,7 @@ import type { Coordinates } from "../../domain/coordinates";
 import type { UserDocument } from "../../domain/documents/user";
 import type { Mode } from "../../domain/modes";
 import { buildUser } from "../../functions/src/accounts/buildUser";
+import { getAddressReference } from "../../functions/src/auth/addresses";
 import type { Dependencies } from "../../functions/src/dependencies";
 import { buildEmptyProfile } from "../../functions/src/profiles/buildEmptyProfile";
 import { saveLocation } from "../../functions/src/profiles/saveLocation";
@@ -27,13 +28,15 @@ export interface SampleMember extends SampleAccount {
 
 /** Stores an account as sign-up leaves it: with no mode, profile or location. */
 export async function insertAccount(
-  { auth, collections, clock }: Dependencies,
+  dependencies: Dependencies,
   { email, birthDate, timeZone, role }: SampleAccount,
 ): Promise<UserDocument> {
+  const { auth, collections, clock } = dependencies;
   const user = { ...buildUser({ id: randomUUID(), birthDate, timeZone }, clock.now()), role };
   await auth.createUser({ uid: user.id, email, emailVerified: true });
   if (role === "moderator") await auth.setCustomUserClaims(user.id, { moderator: true });
   await collections.users.doc(user.id).set(user);
+  await getAddressReference(dependencies, email).set({ userId: user.id });
   return user;
 }
 

@@ -1,5 +1,5 @@
 import { readFileSync, writeFileSync } from "node:fs";
-import { z } from "zod";
+import * as z from "zod";
 import type { PhotoChecker } from "../../functions/src/interfaces";
 
 export const checkerModeSchema = z.enum(["0.1", "0.5", "0.9", "unreachable", "real"]);
