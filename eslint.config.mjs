@@ -66,6 +66,7 @@ export default defineConfig(
       "import/no-named-as-default-member": "off",
     },
   },
+  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   // Playwright names its fixture callback `use`, which is not the React hook.
   { files: ["test/**/*.ts"], rules: { "react-hooks/rules-of-hooks": "off" } },
   restrictImports(["index.ts", "functions/*.ts", "adapters/**"], []),

@@ -62,6 +62,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   too_many_calls: "That's a lot of calls in a short time. Send a message, or try again later.",
 
   already_decided: "Another moderator has already decided this.",
+  case_changed: "A new report has just joined this case. Read it before you decide.",
+  sanction_ended: "That suspension or ban has already ended.",
   own_case: "You're part of this case, so another moderator has to decide it.",
 };
 

@@ -52,6 +52,8 @@ export const ERROR_CODES = [
   // Moderation
   "already_decided",
   "own_case",
+  "case_changed",
+  "sanction_ended",
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

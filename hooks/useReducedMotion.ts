@@ -1,12 +1,11 @@
-import { useQuery } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** The system's "reduce motion" setting, read again whenever the app returns to the foreground. */
+/** The system's "reduce motion" setting when the component mounted. */
 export function useReducedMotion(): boolean {
-  const { data } = useQuery({
-    queryKey: ["reducedMotion"],
-    queryFn: () => AccessibilityInfo.isReduceMotionEnabled(),
-    refetchOnMount: false,
-  });
-  return data ?? false;
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+  }, []);
+  return isMotionReduced;
 }

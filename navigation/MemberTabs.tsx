@@ -9,9 +9,15 @@ import Icon from "../components/kit/Icon";
 import { colors, fonts, sizes } from "../constants/theme";
 import { useMatches } from "../context/MatchesContext";
 import { useActiveProfile } from "../context/SessionContext";
+import { useMatchMomentNavigation } from "../hooks/discovery/useMatchMoment";
+import { useNudgesReceived } from "../hooks/discovery/useNudgesReceived";
+import { useTimeZoneSync } from "../hooks/discovery/useTimeZoneSync";
 import { useCallNavigation } from "../hooks/useCallNavigation";
 import { usePushNotifications } from "../hooks/usePushNotifications";
 import MatchesScreen from "../screens/chat/MatchesScreen";
+import DiscoverScreen from "../screens/discovery/DiscoverScreen";
+import NudgesReceivedScreen from "../screens/discovery/NudgesReceivedScreen";
+import OwnProfileScreen from "../screens/profile/OwnProfileScreen";
 import SettingsHomeScreen from "../screens/settings/SettingsHomeScreen";
 import type { TabRoutes } from "../types/navigation";
 
@@ -20,8 +26,9 @@ const TAB_BAR_HEIGHT = 58;
 
 type TabIcon = "compass" | "sunny" | "chatbubbles" | "person" | "settings";
 
-function buildTabOptions(icon: TabIcon, badgeCount = 0): BottomTabNavigationOptions {
-  return {
+function buildTabOptions(icon: TabIcon, badgeCount = 0) {
+  return ({ route }: { route: { name: string } }): BottomTabNavigationOptions => ({
+    tabBarAccessibilityLabel: badgeCount > 0 ? `${route.name}, ${badgeCount} new` : route.name,
     tabBarBadge: badgeCount > 99 ? "99+" : badgeCount || undefined,
     tabBarIcon: ({ focused }) =>
       focused ? (
@@ -29,7 +36,7 @@ function buildTabOptions(icon: TabIcon, badgeCount = 0): BottomTabNavigationOpti
       ) : (
         <Icon name={`${icon}-outline`} size={24} color="muted" />
       ),
-  };
+  });
 }
 
 export default function MemberTabs() {
@@ -40,6 +47,10 @@ export default function MemberTabs() {
     (sum, match) => sum + (match.unreadCounts[profile.id] ?? 0),
     0,
   );
+  const nudges = useNudgesReceived().data;
+  const nudgeCount = profile.visible ? nudges?.unansweredCount : 0;
+  useMatchMomentNavigation();
+  useTimeZoneSync();
   useCallNavigation();
   usePushNotifications();
 
@@ -57,9 +68,24 @@ export default function MemberTabs() {
         }}
       >
         <Tab.Screen
+          name="Discover"
+          component={DiscoverScreen}
+          options={buildTabOptions("compass")}
+        />
+        <Tab.Screen
+          name="Nudges"
+          component={NudgesReceivedScreen}
+          options={buildTabOptions("sunny", nudgeCount)}
+        />
+        <Tab.Screen
           name="Matches"
           component={MatchesScreen}
           options={buildTabOptions("chatbubbles", unreadCount)}
+        />
+        <Tab.Screen
+          name="Profile"
+          component={OwnProfileScreen}
+          options={buildTabOptions("person")}
         />
         <Tab.Screen
           name="Settings"

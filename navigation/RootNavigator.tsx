@@ -3,6 +3,7 @@ import { colors } from "../constants/theme";
 import type { Account } from "../networking/session";
 import { getInitialRouteNames, getStage, type Stage } from "./stages";
 import { memberRoutes } from "./memberRoutes";
+import { onboardingRoutes } from "./onboardingRoutes";
 import { moderationRoutes, noticeRoutes, reportRoutes } from "./safetyRoutes";
 import { informationRoutes, settingsRoutes } from "./settingsRoutes";
 import { signInRoutes } from "./signInRoutes";
@@ -27,11 +28,11 @@ const THEME: Theme = {
 const ROUTES_BY_STAGE: Record<Stage, React.JSX.Element> = {
   signIn: signInRoutes,
   notice: noticeRoutes,
-  onboarding: noticeRoutes,
+  onboarding: onboardingRoutes,
   member: memberRoutes,
 };
 
-/** The account's state decides which screens exist. A change of stage starts a new history. */
+/** The account's state decides which screens exist. A new stage or mode starts a new history. */
 export default function RootNavigator({ account }: RootNavigatorProps) {
   const stage = getStage(account);
   const canModerate = account?.user.role === "moderator" && stage !== "notice";
@@ -39,7 +40,7 @@ export default function RootNavigator({ account }: RootNavigatorProps) {
 
   return (
     <NavigationContainer
-      key={stage}
+      key={stage === "member" ? account?.user.activeProfileId : stage}
       theme={THEME}
       initialState={{ routes }}
       // A screen's name in the browser's history could reveal what the member was doing.

@@ -31,7 +31,7 @@ export type StackRoutes = {
   ProfileDetail: { profileId: string };
   MatchProfile: { matchId: string };
   MatchMoment: { matchId: string };
-  ProfileEdit: undefined;
+  ProfileEdit: { isPreferencesOnly: boolean } | undefined;
   SwitchMode: undefined;
   Chat: { matchId: string };
   VideoCall: undefined;

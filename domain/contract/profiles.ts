@@ -1,4 +1,5 @@
 import * as z from "zod";
+import type { ProfileCard } from "../cards";
 import { GENDERS } from "../genders";
 import {
   MAX_AGE,
@@ -10,7 +11,7 @@ import {
 } from "../limits";
 import { MODES } from "../modes";
 import { createTextSchema, hasVisibleCharacter } from "../text";
-import { defineCallable } from "./defineCallable";
+import { defineCallable, noInputSchema } from "./defineCallable";
 import { idSchema } from "./fields";
 
 const ageSchema = z.int().min(MIN_AGE).max(MAX_AGE);
@@ -44,6 +45,7 @@ export const profilesContract = {
     "member",
     z.object({ profileId: idSchema, details: profileDetailsSchema }),
   ).withResult<void>(),
+  previewCard: defineCallable("member", noInputSchema).withResult<ProfileCard>(),
   saveLocation: defineCallable(
     "member",
     z.object({

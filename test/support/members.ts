@@ -52,6 +52,10 @@ export function createMemberFactory(dependencies, defaults) {
       profileBId: otherMember.profileId,
       mode: member.mode,
       band: "5 km",
+      displayNames: {
+        [member.profileId]: member.details.displayName,
+        [otherMember.profileId]: otherMember.details.displayName,
+      },
       createdAt: getTimestamp(dependencies.clock),
     });
     await dependencies.collections.matches.doc(match.id).set({ ...match, unseenProfileIds: [] });

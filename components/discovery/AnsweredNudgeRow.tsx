@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../constants/theme";
+import type { AnsweredNudge } from "../../domain/contract/nudges";
+import { formatNameAndAge } from "../../util/formatting";
+import AppText from "../kit/AppText";
+import Avatar from "../kit/Avatar";
+import Tag from "../kit/Tag";
+import Touchable from "../kit/Touchable";
+
+export default function AnsweredNudgeRow({ card, matchId }: AnsweredNudge) {
+  const navigation = useNavigation();
+  const person = (
+    <>
+      <Avatar url={card.photos[0]?.avatarUrl} />
+      <View style={styles.text}>
+        <AppText variant="bodyBold" numberOfLines={2}>
+          {formatNameAndAge(card)}
+        </AppText>
+        <AppText variant="help" color="muted">
+          {matchId === null ? "You passed" : "You nudged each other"}
+        </AppText>
+      </View>
+    </>
+  );
+
+  if (matchId === null) return <View style={styles.row}>{person}</View>;
+  return (
+    <Touchable onPress={() => navigation.navigate("Chat", { matchId })} style={styles.row}>
+      {person}
+      <Tag icon="heart" label="Matched" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingTop: spacing.xs },
+  text: { flex: 1 },
+});

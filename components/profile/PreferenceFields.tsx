@@ -1,0 +1,70 @@
+import { useController, type Control } from "react-hook-form";
+import type { ProfileDetails } from "../../domain/contract/profiles";
+import type { Gender } from "../../domain/genders";
+import { MAX_AGE, MAX_DISTANCE_KM, MIN_AGE, MIN_DISTANCE_KM } from "../../domain/limits";
+import AppText from "../kit/AppText";
+import Field from "../kit/Field";
+import Section from "../kit/Section";
+import Slider from "../kit/Slider";
+import GenderChips from "./GenderChips";
+
+interface PreferenceFieldsProps {
+  control: Control<ProfileDetails>;
+}
+
+const DISTANCE_STEP_KM = 5;
+
+export default function PreferenceFields({ control }: PreferenceFieldsProps) {
+  const { field: genders, fieldState } = useController({ control, name: "interestedIn" });
+  const { field: ageMin } = useController({ control, name: "ageMin" });
+  const { field: ageMax } = useController({ control, name: "ageMax" });
+  const { field: distance } = useController({ control, name: "maxDistanceKm" });
+
+  function toggleGender(gender: Gender) {
+    const others = genders.value.filter((selected) => selected !== gender);
+    genders.onChange(genders.value.includes(gender) ? others : [...others, gender]);
+  }
+
+  return (
+    <>
+      <Section title="Who you'd like to meet">
+        <AppText variant="help" color="muted">
+          Nobody else sees these choices.
+        </AppText>
+      </Section>
+      <GenderChips
+        label="Interested in"
+        role="checkbox"
+        selected={genders.value}
+        onPress={toggleGender}
+        error={fieldState.error?.message}
+      />
+      <Field
+        label="Age range"
+        accessory={<AppText variant="bodyBold">{`${ageMin.value}–${ageMax.value}`}</AppText>}
+      >
+        <Slider
+          min={MIN_AGE}
+          max={MAX_AGE}
+          lower={{ label: "Youngest age", value: ageMin.value, onChange: ageMin.onChange }}
+          upper={{ label: "Oldest age", value: ageMax.value, onChange: ageMax.onChange }}
+        />
+      </Field>
+      <Field
+        label="Distance"
+        accessory={<AppText variant="bodyBold">Up to {distance.value} km</AppText>}
+      >
+        <Slider
+          min={MIN_DISTANCE_KM}
+          max={MAX_DISTANCE_KM}
+          step={DISTANCE_STEP_KM}
+          upper={{
+            label: "Distance in kilometres",
+            value: distance.value,
+            onChange: distance.onChange,
+          }}
+        />
+      </Field>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useMutationState } from "@tanstack/react-query";
+import * as Haptics from "expo-haptics";
+import { useEffect } from "react";
+import { useMatch, useMatches } from "../../context/MatchesContext";
+import { useActiveProfile } from "../../context/SessionContext";
+import { useCallableMutation } from "../useCallable";
+
+/** Returns the match, and records that its match moment has been shown. */
+export function useMatchMoment(matchId: string) {
+  const { mutate } = useCallableMutation("acknowledgeMatch", {
+    mutationKey: ["acknowledgeMatch", matchId],
+  });
+
+  useEffect(() => {
+    mutate({ matchId });
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+  }, [matchId, mutate]);
+
+  return useMatch(matchId);
+}
+
+/** Opens the match moment of each unseen match, but never over a chat, a call or a form. */
+export function useMatchMomentNavigation(): void {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const profile = useActiveProfile();
+  // The member can close the screen before the server has recorded that it was shown.
+  const shownIds = useMutationState({
+    filters: { mutationKey: ["acknowledgeMatch"] },
+    select: (mutation) => mutation.options.mutationKey?.[1],
+  });
+  const matchId = useMatches().data?.find(
+    ({ id, card, unseenProfileIds }) =>
+      card !== null && unseenProfileIds.includes(profile.id) && !shownIds.includes(id),
+  )?.id;
+
+  useEffect(() => {
+    if (isFocused && matchId) navigation.navigate("MatchMoment", { matchId });
+  }, [isFocused, matchId, navigation]);
+}
