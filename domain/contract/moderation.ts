@@ -1,1 +1,71 @@
-export const moderationContract = {};
+import * as z from "zod";
+import { MAX_REPORT_NOTES_LENGTH, MAX_SUSPENSION_DAYS } from "../limits";
+import type {
+  LoggedDecision,
+  Page,
+  QueuedReport,
+  ReportCase,
+  ReportCounts,
+  ReportOutcome,
+} from "../moderation";
+import { REPORT_REASONS } from "../reports";
+import { createTextSchema, hasVisibleCharacter } from "../text";
+import { authContract } from "./auth";
+import { defineCallable, noInputSchema } from "./defineCallable";
+import { idSchema } from "./fields";
+
+/** The latest time that a Firestore timestamp can hold. */
+const MAX_TIME_MS = Date.parse("9999-12-31T23:59:59Z");
+
+const timeCursorSchema = z.object({ timeMs: z.int().min(0).max(MAX_TIME_MS), id: idSchema });
+const queueCursorSchema = timeCursorSchema.extend({ priority: z.int() });
+
+export type TimeCursor = z.output<typeof timeCursorSchema>;
+export type QueueCursor = z.output<typeof queueCursorSchema>;
+
+const decisionNoteSchema = createTextSchema(MAX_REPORT_NOTES_LENGTH).refine(
+  hasVisibleCharacter,
+  "Say why, for the next moderator.",
+);
+
+export const decisionFormSchema = z.object({
+  note: decisionNoteSchema,
+  reason: z.enum(REPORT_REASONS),
+  dayCount: z.int().min(1).max(MAX_SUSPENSION_DAYS),
+});
+
+/** Normalizes an address exactly as sign-in does. */
+export const sanctionSearchSchema = authContract.sendSignInCode.input;
+
+const { reason, dayCount } = decisionFormSchema.shape;
+const caseNoteSchema = z.object({ reportId: idSchema, note: decisionNoteSchema });
+// `submissionCount` is what the moderator saw, so that a later submission is never closed unread.
+const reviewSchema = caseNoteSchema.extend({ submissionCount: z.int().min(1) });
+
+export const moderationContract = {
+  countReports: defineCallable("moderator", noInputSchema).withResult<ReportCounts>(),
+  listReports: defineCallable(
+    "moderator",
+    z.object({ cursor: queueCursorSchema.nullish() }),
+  ).withResult<Page<QueuedReport, QueueCursor>>(),
+  getReportCase: defineCallable(
+    "moderator",
+    z.object({ reportId: idSchema, submissionIndex: z.int().min(0).default(0) }),
+  ).withResult<ReportCase>(),
+  decideReport: defineCallable(
+    "moderator",
+    z.discriminatedUnion("action", [
+      reviewSchema.extend({ action: z.literal("dismiss") }),
+      reviewSchema.extend({ action: z.enum(["warn", "ban"]), reason }),
+      reviewSchema.extend({ action: z.literal("suspend"), reason, dayCount }),
+    ]),
+  ).withResult<void>(),
+  liftSanction: defineCallable("moderator", caseNoteSchema).withResult<void>(),
+  listDecisions: defineCallable(
+    "moderator",
+    z.object({ cursor: timeCursorSchema.nullish() }),
+  ).withResult<Page<LoggedDecision, TimeCursor>>(),
+  // An appeal arrives by e-mail, so the address is all that a moderator has to go on.
+  findSanctions: defineCallable("moderator", sanctionSearchSchema).withResult<ReportOutcome[]>(),
+  acknowledgeWarning: defineCallable("member", noInputSchema).withResult<void>(),
+};

@@ -1,0 +1,53 @@
+import { randomUUID } from "node:crypto";
+import { PRIORITIES, type ReportDocument, type SubmissionDocument } from "./reportDocuments";
+
+type Parties = Pick<ReportDocument, "reporterUserId" | "reportedUserId">;
+
+function buildEmptyReport(parties: Parties, submission: SubmissionDocument): ReportDocument {
+  return {
+    id: randomUUID(),
+    ...parties,
+    reportedProfileId: submission.profileId,
+    displayName: submission.profile?.displayName ?? null,
+    avatarPhotoId: submission.profile?.photoIds[0] ?? null,
+    notes: submission.notes,
+    messageIds: submission.messages.map((message) => message.id),
+    reason: submission.reason,
+    priority: PRIORITIES.standard,
+    submissionCount: 0,
+    state: "open",
+    restriction: null,
+    action: null,
+    isLifted: false,
+    reviewerId: null,
+    reviewedAt: null,
+    createdAt: submission.createdAt,
+  };
+}
+
+/**
+ * Returns the case that holds `submission`: the open one among `earlierReports`, which are all
+ * between the same `parties`, or else a new one.
+ */
+export function buildReport(
+  parties: Parties,
+  submission: SubmissionDocument,
+  earlierReports: ReportDocument[],
+): ReportDocument {
+  const openReport =
+    earlierReports.find(({ state }) => state === "open") ?? buildEmptyReport(parties, submission);
+  const report = { ...openReport, submissionCount: openReport.submissionCount + 1 };
+  if (submission.reason !== "underage") return report;
+
+  const wasUnderageDismissed = earlierReports.some(
+    ({ reason, state }) => reason === "underage" && state === "dismissed",
+  );
+  return {
+    ...report,
+    reason: "underage",
+    priority: PRIORITIES.underage,
+    restriction: wasUnderageDismissed
+      ? null
+      : { kind: "hold", reason: "underage", issuedAt: submission.createdAt, endsAt: null },
+  };
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from "node:crypto";
+import { Timestamp } from "firebase-admin/firestore";
+import { MINUTE_MS } from "../../domain/time";
+import { getReports } from "../../functions/src/reports/reportDocuments";
+
+export async function readReports(backend) {
+  return (await getReports(backend).get()).docs.map((snapshot) => snapshot.data());
+}
+
+export async function readReport(backend, reportId) {
+  return (await getReports(backend).doc(reportId).get()).data();
+}
+
+/** Reports `reported` as `reporter` and returns the id of the open case. */
+export async function fileReport(backend, reporter, reported, input = {}) {
+  const { profileId, userId } = reported;
+  await backend.callAs(reporter, "report", { profileId, reason: "harassment", ...input });
+  return (await readReports(backend)).find(
+    (report) =>
+      report.state === "open" &&
+      report.reporterUserId === reporter.userId &&
+      (report.reportedUserId === userId || report.reportedProfileId === profileId),
+  ).id;
+}
+
+export async function decideCase(backend, moderator, reportId, decision) {
+  const { reason, submissionCount } = await readReport(backend, reportId);
+  const input = { reportId, reason, submissionCount, note: "Checked the evidence.", ...decision };
+  await backend.callAs(moderator, "decideReport", input);
+}
+
+/** Has a new account report `member` and a new moderator decide. Returns the case id. */
+export async function sanctionMember(backend, member, decision) {
+  const reportId = await fileReport(backend, await backend.createAccount(), member);
+  await decideCase(backend, await backend.createModerator(), reportId, decision);
+  return reportId;
+}
+
+/** Stores `entries` of `[sender, body]` as messages one minute apart that end before now. */
+export async function insertThread(backend, matchId, entries) {
+  const writes = backend.firestore.batch();
+  entries.forEach(([sender, body], index) => {
+    const clientId = randomUUID();
+    writes.set(backend.collections.getMessages(matchId).doc(clientId), {
+      clientId,
+      matchId,
+      senderProfileId: sender.profileId,
+      body,
+      sentAt: Timestamp.fromMillis(backend.clock.now() - (entries.length - index) * MINUTE_MS),
+      readAt: null,
+    });
+  });
+  await writes.commit();
+}
