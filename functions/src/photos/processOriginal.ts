@@ -1,0 +1,40 @@
+import * as z from "zod";
+import { getErrorCode } from "../../../domain/errors";
+import type { PhotoCheckResult } from "../../../domain/photoFindings";
+import { PHOTO_SIZES } from "../../../domain/photos";
+import type { Dependencies } from "../dependencies";
+import { getCopyPath, getOriginalPath } from "./photoPaths";
+import { readMedia } from "./readMedia";
+import { applyTimeout, MEDIA_TIMEOUT_MS } from "./timeouts";
+
+export type CheckOutcome =
+  { type: "scored"; result: PhotoCheckResult; perceptualHash: string } | { type: "unreadable" };
+
+const scoreSchema = z.number().min(0).max(1);
+
+/**
+ * Scores the original of `photoId` and stores its stripped copies. Rejects if the checker or the
+ * media store is unavailable, or if the checker returns no valid score.
+ */
+export async function processOriginal(
+  { photoChecker, mediaStore }: Dependencies,
+  photoId: string,
+  checkerTimeoutMs: number,
+): Promise<CheckOutcome> {
+  const { renderCopies } = await import("../images/renderCopies");
+  const path = getOriginalPath(photoId);
+  try {
+    const result = await applyTimeout(photoChecker.check(path), checkerTimeoutMs);
+    scoreSchema.parse(result.score);
+
+    const { copies, perceptualHash } = await renderCopies(await readMedia(mediaStore, path));
+    const writes = PHOTO_SIZES.map((size) =>
+      mediaStore.put(getCopyPath(photoId, size), copies[size]),
+    );
+    await applyTimeout(Promise.all(writes), MEDIA_TIMEOUT_MS);
+    return { type: "scored", result, perceptualHash };
+  } catch (error) {
+    if (getErrorCode(error) === "photo_damaged") return { type: "unreadable" };
+    throw error;
+  }
+}
