@@ -1,17 +1,17 @@
 import { FieldPath, Timestamp } from "firebase-admin/firestore";
 import type { QueuedPhoto, ReviewPhoto } from "../../../domain/contract/photos";
+import type { ProfileDocument } from "../../../domain/documents/profile";
 import { hasCopies, type PhotoSummary } from "../../../domain/photos";
+import { MAX_QUEUE_COUNT } from "../../../domain/reports";
 import type { Dependencies } from "../dependencies";
 import type { MediaStore } from "../interfaces";
 import { buildCardPhoto, getPublicAge } from "../profiles/buildCard";
 import type { Handler } from "../serverModule";
 import { readDocuments } from "../transactions";
-import type { ProfileDocument } from "../../../domain/documents/profile";
 import type { PhotoDocument } from "./photoDocument";
 import { getCopyPath } from "./photoPaths";
 
 export const QUEUE_PAGE_SIZE = 5;
-const MAX_QUEUE_COUNT = 1000;
 
 function getQueueQuery({ collections }: Dependencies) {
   return collections.photos.where("status", "==", "needs_review");
