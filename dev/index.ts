@@ -6,6 +6,7 @@ import App from "../App";
 import type { Services } from "../context/ServicesContext";
 import { createBackend } from "../networking/backend";
 import { API_KEY, AUTH_URL, FUNCTIONS_URL, LOOPBACK_HOST, PORTS, PROJECT_ID } from "./addresses";
+import { localPushService } from "./device/localPushService";
 
 const backend = createBackend({ projectId: PROJECT_ID, apiKey: API_KEY }, FUNCTIONS_URL);
 connectAuthEmulator(backend.auth, AUTH_URL, { disableWarnings: true });
@@ -13,7 +14,7 @@ connectFirestoreEmulator(backend.firestore, LOOPBACK_HOST, PORTS.firestore);
 
 const services: Services = {
   backend,
-  pushService: {},
+  pushService: localPushService,
   callTransport: {},
   supportEmail: "support@daylit.test",
 };

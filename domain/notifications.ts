@@ -10,3 +10,9 @@ export type PushText = (typeof PUSH_TEXTS)[NotificationKind];
 
 /** `notificationChoices/{userId}`, written by its owner. A missing document enables every kind. */
 export type NotificationChoices = Record<NotificationKind, boolean>;
+
+export const DEFAULT_NOTIFICATION_CHOICES: NotificationChoices = {
+  matches: true,
+  messages: true,
+  calls: true,
+};

@@ -1,1 +1,14 @@
-export const notificationsContract = {};
+import * as z from "zod";
+import { defineCallable } from "./defineCallable";
+
+const MAX_TOKEN_LENGTH = 1024;
+
+const tokenSchema = z.object({ token: z.string().min(1).max(MAX_TOKEN_LENGTH) });
+
+export const notificationsContract = {
+  registerPushToken: defineCallable(
+    "member",
+    tokenSchema.extend({ platform: z.enum(["ios", "android", "web"]) }),
+  ).withResult<void>(),
+  removePushToken: defineCallable("account", tokenSchema).withResult<void>(),
+};

@@ -18,3 +18,9 @@ export interface MessageDocument {
 }
 
 export type MessagePreview = Pick<MessageDocument, "senderProfileId" | "body" | "sentAt" | "call">;
+
+/** The fields of a message that its sender chooses. */
+export type OutgoingMessage = Pick<
+  MessageDocument,
+  "clientId" | "matchId" | "senderProfileId" | "body"
+>;
