@@ -24,4 +24,8 @@ export const accountsContract = {
       timeZone: timeZoneSchema,
     }),
   ).withResult<SignInToken>(),
+  deleteAccount: defineCallable(
+    "account",
+    z.object({ isConfirmed: z.literal(true) }),
+  ).withResult<void>(),
 };

@@ -3,6 +3,7 @@ import AppText from "../../components/kit/AppText";
 import Button from "../../components/kit/Button";
 import Notice from "../../components/kit/Notice";
 import Screen from "../../components/kit/Screen";
+import OnboardingProgress from "../../components/onboarding/OnboardingProgress";
 import BirthDateField from "../../components/signIn/BirthDateField";
 import TermsField from "../../components/signIn/TermsField";
 import { getErrorMessage } from "../../constants/errorMessages";
@@ -28,6 +29,7 @@ export default function AgeTermsScreen({ navigation, route }: ScreenProps<"AgeTe
 
   return (
     <Screen title="Your age" footer={footer}>
+      <OnboardingProgress step="age" />
       <AppText role="heading" variant="headline" color="accent">
         When were you born?
       </AppText>

@@ -5,6 +5,7 @@ import Screen from "../../components/kit/Screen";
 import SunMark from "../../components/kit/SunMark";
 import TextField from "../../components/kit/TextField";
 import TextLink from "../../components/kit/TextLink";
+import PasskeySignInButton from "../../components/passkeys/PasskeySignInButton";
 import { spacing } from "../../constants/theme";
 import { MIN_AGE } from "../../domain/limits";
 import { useEmailForm } from "../../hooks/signIn/useEmailForm";
@@ -16,6 +17,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const footer = (
     <View style={styles.actions}>
       <Button label="E-mail me a code" isLoading={form.isSending} onPress={form.submitForm} />
+      <PasskeySignInButton />
       <View style={styles.terms}>
         <AppText variant="help" color="muted">
           For adults, {MIN_AGE} and over.

@@ -6,6 +6,7 @@ import { MIN_AGE } from "../../../domain/limits";
 import { getAddressReference } from "../auth/addresses";
 import { ensureAuthUser } from "../auth/ensureAuthUser";
 import { prepareTicketUse } from "../auth/signUpTickets";
+import { prepareRejoin } from "../moderation/addressHashes";
 import type { Handler } from "../serverModule";
 import { buildUser } from "./buildUser";
 
@@ -26,9 +27,11 @@ export const createAccount: Handler<"createAccount"> = async (
     if (address) throw new DaylitError("ticket_expired");
 
     const user = buildUser({ id: randomUUID(), birthDate, timeZone }, clock.now());
+    const rejoin = await prepareRejoin(dependencies, transaction, user.id, addressReference.id);
     consumeTicket();
+    rejoin.applyWrites();
     transaction.create(addressReference, { userId: user.id });
-    transaction.create(collections.users.doc(user.id), user);
+    transaction.create(collections.users.doc(user.id), { ...user, ...rejoin.standing });
     return { userId: user.id, email };
   });
 
