@@ -4,7 +4,8 @@ import type { StoredTimestamp } from "./time";
 export const REPORT_REASONS = ["fake_photos", "harassment", "underage", "scam", "other"] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-export type SanctionAction = "warn" | "suspend" | "ban";
+export const SANCTION_ACTIONS = ["warn", "suspend", "ban"] as const;
+export type SanctionAction = (typeof SANCTION_ACTIONS)[number];
 
 /** Firestore bills one read per 1,000 counted entries, so queue counts stop there. */
 export const MAX_QUEUE_COUNT = 1000;

@@ -1,27 +1,29 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import QueryView from "../../components/kit/QueryView";
 import Screen from "../../components/kit/Screen";
-import SegmentedTabs from "../../components/kit/SegmentedTabs";
+import { SkeletonRows } from "../../components/kit/Skeleton";
+import ConsoleMenu from "../../components/moderation/ConsoleMenu";
+import ConsoleQueues from "../../components/moderation/ConsoleQueues";
 import { spacing } from "../../constants/theme";
+import { useModeratorClaim } from "../../hooks/moderation/useModerationQueries";
 
 export default function ModeratorConsoleScreen() {
-  const [queueName, setQueueName] = useState<"reports" | "photos">("reports");
+  const claim = useModeratorClaim();
+  const skeleton = (
+    <View style={styles.skeleton}>
+      <SkeletonRows />
+    </View>
+  );
+
   return (
-    <Screen title="Moderation" layout="fixed" isWide>
-      <View style={styles.tabs}>
-        <SegmentedTabs
-          tabs={[
-            { key: "reports", label: "Reports" },
-            { key: "photos", label: "Photos" },
-          ]}
-          selectedKey={queueName}
-          onSelect={setQueueName}
-        />
-      </View>
+    <Screen title="Moderation" headerActions={<ConsoleMenu />} layout="fixed" isWide>
+      <QueryView query={claim} skeleton={skeleton}>
+        {() => <ConsoleQueues />}
+      </QueryView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
+  skeleton: { padding: spacing.gutter },
 });

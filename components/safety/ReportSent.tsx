@@ -1,0 +1,41 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import type { ProfileTarget } from "../../types/navigation";
+import Button from "../kit/Button";
+import EmptyState from "../kit/EmptyState";
+import Notice from "../kit/Notice";
+import Screen from "../kit/Screen";
+import BlockSheet from "./BlockSheet";
+
+export default function ReportSent({ target }: { target: ProfileTarget }) {
+  const navigation = useNavigation();
+  const [isBlocking, setIsBlocking] = useState(false);
+
+  const footer = (
+    <>
+      {!target.isDeleted && (
+        <Button label="Block them too" icon="ban-outline" onPress={() => setIsBlocking(true)} />
+      )}
+      <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />
+    </>
+  );
+
+  return (
+    <Screen title="Report sent" footer={footer}>
+      <EmptyState
+        icon="shield-checkmark-outline"
+        title="Thank you for telling us"
+        description="A person on our team will review your report. We never say who sent it."
+      />
+      <Notice icon="call-outline">{"If you're in danger, call your local emergency number."}</Notice>
+      {isBlocking && (
+        <BlockSheet
+          target={target}
+          // The screens below this one show the person who is now blocked.
+          onBlocked={() => navigation.dispatch(StackActions.popToTop())}
+          onClose={() => setIsBlocking(false)}
+        />
+      )}
+    </Screen>
+  );
+}
