@@ -60,7 +60,12 @@ export default function CaseActions({ reportCase, onSelectSubmission }: CaseActi
         />
       )}
       {action && (
-        <DecisionSheet form={form} action={action} onChangeAction={setAction} onClose={closeSheet} />
+        <DecisionSheet
+          form={form}
+          action={action}
+          onChangeAction={setAction}
+          onClose={closeSheet}
+        />
       )}
     </View>
   );

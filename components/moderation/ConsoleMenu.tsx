@@ -43,7 +43,11 @@ export default function ConsoleMenu() {
                 label="Set up a dating profile"
                 onPress={() => openScreen("ModeChoice")}
               />
-              <ListRow icon="log-out-outline" label="Sign out" onPress={() => setSheet("signOut")} />
+              <ListRow
+                icon="log-out-outline"
+                label="Sign out"
+                onPress={() => setSheet("signOut")}
+              />
             </>
           )}
         </Sheet>

@@ -49,7 +49,8 @@ export default function DecisionCard({ decision, onOpenCase }: DecisionCardProps
     </>
   );
 
-  if (!onOpenCase || !("reportId" in details)) return <View style={cardStyles.card}>{content}</View>;
+  if (!onOpenCase || !("reportId" in details))
+    return <View style={cardStyles.card}>{content}</View>;
   return (
     <Touchable onPress={() => onOpenCase(details.reportId)} style={cardStyles.card}>
       {content}

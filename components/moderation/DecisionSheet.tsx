@@ -51,7 +51,12 @@ const ACTION_LABELS = {
   },
 } satisfies Record<CaseAction, object>;
 
-export default function DecisionSheet({ form, action, onChangeAction, onClose }: DecisionSheetProps) {
+export default function DecisionSheet({
+  form,
+  action,
+  onChangeAction,
+  onClose,
+}: DecisionSheetProps) {
   const { control } = form;
   const { field: note, fieldState: noteState } = useController({ control, name: "note" });
   const { field: reason } = useController({ control, name: "reason" });

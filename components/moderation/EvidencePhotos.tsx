@@ -34,7 +34,11 @@ function EvidencePhotoTile({ photo, label }: { photo: EvidencePhoto; label: stri
       )}
       {overlay === "viewer" && <PhotoViewer url={photo.url} label={label} onClose={closeOverlay} />}
       {overlay === "takeDown" && (
-        <TakeDownPhotoSheet photoId={photo.id} onTakenDown={handleTakenDown} onClose={closeOverlay} />
+        <TakeDownPhotoSheet
+          photoId={photo.id}
+          onTakenDown={handleTakenDown}
+          onClose={closeOverlay}
+        />
       )}
     </View>
   );

@@ -38,7 +38,9 @@ export default function MemberRecordSection({ title, record }: MemberRecordSecti
   return (
     <Section title={title}>
       <AppText variant="help" color="muted">
-        {isHeld ? "The account is hidden until its underage reports are reviewed." : STATUS_TEXTS[status]}
+        {isHeld
+          ? "The account is hidden until its underage reports are reviewed."
+          : STATUS_TEXTS[status]}
         {received.totalCount + filed.totalCount === 0 && " No other reports, made or received."}
       </AppText>
       <HistoryList label="Other reports about them" history={received} />

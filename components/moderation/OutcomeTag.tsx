@@ -9,8 +9,12 @@ const APPEARANCES = {
   ban: { label: "Banned", color: "page", background: "danger" },
 } as const;
 
-export default function OutcomeTag({ action, isLifted }: Pick<ReportOutcome, "action" | "isLifted">) {
+export default function OutcomeTag({
+  action,
+  isLifted,
+}: Pick<ReportOutcome, "action" | "isLifted">) {
   const appearance = APPEARANCES[action ?? "open"];
-  if (isLifted) return <Tag {...APPEARANCES.none} label={`${appearance.label}, lifted`} isCompact />;
+  if (isLifted)
+    return <Tag {...APPEARANCES.none} label={`${appearance.label}, lifted`} isCompact />;
   return <Tag {...appearance} isCompact />;
 }

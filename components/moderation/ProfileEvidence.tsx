@@ -6,8 +6,12 @@ import Notice from "../kit/Notice";
 import Section from "../kit/Section";
 import EvidencePhotos from "./EvidencePhotos";
 
-export default function ProfileEvidence({ profile, photos }: Pick<Submission, "profile" | "photos">) {
-  if (profile === null) return <Notice>The profile was deleted before this report was made.</Notice>;
+export default function ProfileEvidence({
+  profile,
+  photos,
+}: Pick<Submission, "profile" | "photos">) {
+  if (profile === null)
+    return <Notice>The profile was deleted before this report was made.</Notice>;
 
   const missingCount = profile.photoIds.length - photos.length;
   return (

@@ -14,7 +14,7 @@ export default function PastMatchRow({ profileId, displayName, matchedAtMs }: Pa
   const [sheet, setSheet] = useState<"menu" | "block" | null>(null);
   const closeSheet = () => setSheet(null);
   const isDeleted = displayName === null;
-  const target = { profileId, displayName: displayName ?? DELETED_USER_NAME, isDeleted };
+  const target = { profileId, displayName: displayName ?? DELETED_USER_NAME };
 
   function openReport() {
     closeSheet();

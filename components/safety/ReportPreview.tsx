@@ -6,8 +6,8 @@ import { SkeletonRows } from "../kit/Skeleton";
 import AttachedMessages from "./AttachedMessages";
 
 interface ReportPreviewProps {
- matchId: string;
- displayName: string;
+  matchId: string;
+  displayName: string;
 }
 
 /** A failed preview never prevents a report, because the server attaches the messages itself. */

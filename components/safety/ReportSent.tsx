@@ -7,13 +7,19 @@ import Notice from "../kit/Notice";
 import Screen from "../kit/Screen";
 import BlockSheet from "./BlockSheet";
 
-export default function ReportSent({ target }: { target: ProfileTarget }) {
+interface ReportSentProps {
+  target: ProfileTarget;
+  /** False if the reported account has been deleted. */
+  canBlock: boolean;
+}
+
+export default function ReportSent({ target, canBlock }: ReportSentProps) {
   const navigation = useNavigation();
   const [isBlocking, setIsBlocking] = useState(false);
 
   const footer = (
     <>
-      {!target.isDeleted && (
+      {canBlock && (
         <Button label="Block them too" icon="ban-outline" onPress={() => setIsBlocking(true)} />
       )}
       <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />
@@ -27,7 +33,9 @@ export default function ReportSent({ target }: { target: ProfileTarget }) {
         title="Thank you for telling us"
         description="A person on our team will review your report. We never say who sent it."
       />
-      <Notice icon="call-outline">{"If you're in danger, call your local emergency number."}</Notice>
+      <Notice icon="call-outline">
+        {"If you're in danger, call your local emergency number."}
+      </Notice>
       {isBlocking && (
         <BlockSheet
           target={target}

@@ -19,11 +19,10 @@ export const reportFormSchema = z.object({
 });
 
 export const reportsContract = {
-  // No result: a case id would show that two profiles belong to one person.
-  report: defineCallable(
-    "unbanned",
-    reportFormSchema.extend({ profileId: idSchema }),
-  ).withResult<void>(),
+  // The result says nothing about the case, which could show that two profiles are one person.
+  report: defineCallable("unbanned", reportFormSchema.extend({ profileId: idSchema })).withResult<{
+    canBlock: boolean;
+  }>(),
   previewReport: defineCallable("member", z.object({ matchId: matchIdSchema })).withResult<
     AttachedMessage[]
   >(),

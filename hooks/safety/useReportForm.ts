@@ -20,7 +20,7 @@ export function useReportForm(profileId: string) {
     notesError: notes.fieldState.error?.message,
     changeNotes: notes.field.onChange,
     isSending: report.isPending,
-    isSent: report.isSuccess,
+    result: report.data,
     submitForm: () => void handleSubmit((values) => report.mutate({ ...values, profileId }))(),
   };
 }

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import QueryView from "../../components/kit/QueryView";
 import Screen from "../../components/kit/Screen";
+import { SkeletonRows } from "../../components/kit/Skeleton";
 import CaseActions from "../../components/moderation/CaseActions";
 import CaseDetails from "../../components/moderation/CaseDetails";
 import CaseSummary from "../../components/moderation/CaseSummary";
@@ -17,12 +18,16 @@ export default function ReportCaseScreen({ route }: ScreenProps<"ReportCase">) {
   return (
     <Screen title="Case" footer={footer} isWide>
       <QueryView query={query}>
-        {(reportCase) => (
-          <>
-            <CaseSummary reportCase={reportCase} onSelectSubmission={setSubmissionIndex} />
-            <CaseDetails reportCase={reportCase} />
-          </>
-        )}
+        {(reportCase) =>
+          query.isPlaceholderData ? (
+            <SkeletonRows />
+          ) : (
+            <>
+              <CaseSummary reportCase={reportCase} onSelectSubmission={setSubmissionIndex} />
+              <CaseDetails reportCase={reportCase} />
+            </>
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -70,7 +70,11 @@ export default function AccountNoticeScreen({ navigation }: ScreenProps<"Account
                 onPress={() => navigation.navigate("PastMatches")}
               />
             )}
-            <ListRow icon="log-out-outline" label="Sign out" onPress={() => setIsSigningOut(true)} />
+            <ListRow
+              icon="log-out-outline"
+              label="Sign out"
+              onPress={() => setIsSigningOut(true)}
+            />
             <ListRow
               icon="trash-outline"
               label="Delete account"

@@ -24,7 +24,11 @@ export default function PastMatchesScreen() {
               <AppText color="muted">
                 You can report someone even after your conversation has gone.
               </AppText>
-              <View style={styles.rows}>{pastMatches.map((match) => <PastMatchRow key={match.profileId} {...match} />)}</View>
+              <View style={styles.rows}>
+                {pastMatches.map((match) => (
+                  <PastMatchRow key={match.profileId} {...match} />
+                ))}
+              </View>
             </>
           )
         }

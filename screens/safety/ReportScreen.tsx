@@ -18,7 +18,7 @@ import type { ScreenProps } from "../../types/navigation";
 export default function ReportScreen({ route }: ScreenProps<"Report">) {
   const { profileId, displayName, matchId } = route.params;
   const form = useReportForm(profileId);
-  if (form.isSent) return <ReportSent target={route.params} />;
+  if (form.result) return <ReportSent target={route.params} canBlock={form.result.canBlock} />;
 
   // The reasons can be scrolled out of view, so their error is shown beside the button.
   const footer = (

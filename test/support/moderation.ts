@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Timestamp } from "firebase-admin/firestore";
 import { MINUTE_MS } from "../../domain/time";
+import { buildReport } from "../../functions/src/reports/buildReport";
 import { getReports } from "../../functions/src/reports/reportDocuments";
 
 export async function readReports(backend) {
@@ -51,4 +52,27 @@ export async function insertThread(backend, matchId, entries) {
     });
   });
   await writes.commit();
+}
+
+/** Stores `reportCount` open cases with one timestamp and random parties. Returns their ids. */
+export async function insertOpenReports(backend, reportCount) {
+  const createdAt = Timestamp.fromMillis(backend.clock.now());
+  const reports = Array.from({ length: reportCount }, () =>
+    buildReport(
+      { reporterUserId: randomUUID(), reportedUserId: randomUUID() },
+      {
+        profileId: randomUUID(),
+        reason: "scam",
+        notes: "",
+        profile: null,
+        messages: [],
+        createdAt,
+      },
+      [],
+    ),
+  );
+  const writes = backend.firestore.batch();
+  for (const report of reports) writes.set(getReports(backend).doc(report.id), report);
+  await writes.commit();
+  return reports.map(({ id }) => id);
 }

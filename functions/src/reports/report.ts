@@ -53,7 +53,7 @@ export const report: Handler<"report"> = async (dependencies, caller, input) => 
   // Read outside the transaction, so that incoming messages cannot delay the report.
   const messages = await readThread(dependencies, caller, profileId);
 
-  const pendingPhotoIds = await firestore.runTransaction(async (transaction) => {
+  const { pendingPhotoIds, canBlock } = await firestore.runTransaction(async (transaction) => {
     await lockUser(dependencies, transaction, caller.id, "unbanned");
     const profile = (await transaction.get(collections.profiles.doc(profileId))).data();
     if (!profile && !messages) throw new DaylitError("profile_unavailable");
@@ -86,7 +86,8 @@ export const report: Handler<"report"> = async (dependencies, caller, input) => 
     evidencePhotos.applyWrites();
     const index = openReport.submissionCount - 1;
     transaction.create(getSubmissionReference(dependencies, openReport.id, index), submission);
-    return evidencePhotos.pendingIds;
+    return { pendingPhotoIds: evidencePhotos.pendingIds, canBlock: profile !== undefined };
   });
   await Promise.all(pendingPhotoIds.map((photoId) => copyEvidencePhoto(dependencies, photoId)));
+  return { canBlock };
 };
