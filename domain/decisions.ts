@@ -1,4 +1,4 @@
-import type { RejectReason } from "./photos";
+import type { ModeratorRejectReason } from "./photos";
 import type { ReportReason } from "./reports";
 
 /** What a moderator decided, and why. `note` is free text that only moderators read. */
@@ -7,4 +7,4 @@ export type DecisionDetails =
   | { action: "warn" | "ban"; reportId: string; reason: ReportReason; note: string }
   | { action: "suspend"; reportId: string; reason: ReportReason; note: string; dayCount: number }
   | { action: "approve_photo"; photoId: string }
-  | { action: "reject_photo" | "take_down_photo"; photoId: string; reason: RejectReason };
+  | { action: "reject_photo" | "take_down_photo"; photoId: string; reason: ModeratorRejectReason };

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { REJECT_REASON_LABELS } from "../../constants/photoTexts";
 import { DELETED_USER_NAME, REASON_LABELS } from "../../constants/reportLabels";
 import type { DecisionDetails } from "../../domain/decisions";
 import type { LoggedDecision } from "../../domain/moderation";
@@ -27,9 +28,9 @@ function describeDecision(details: DecisionDetails): string {
     case "approve_photo":
       return "Photo approved";
     case "reject_photo":
-      return `Photo rejected · ${REJECT_LABEL}`;
+      return `Photo rejected · ${REJECT_REASON_LABELS[details.reason]}`;
     case "take_down_photo":
-      return `Photo taken down · ${REJECT_LABEL}`;
+      return `Photo taken down · ${REJECT_REASON_LABELS[details.reason]}`;
   }
 }
 

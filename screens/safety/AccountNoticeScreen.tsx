@@ -1,4 +1,3 @@
-import { openURL } from "expo-linking";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Button from "../../components/kit/Button";
@@ -6,28 +5,22 @@ import EmptyState from "../../components/kit/EmptyState";
 import ListRow from "../../components/kit/ListRow";
 import Notice from "../../components/kit/Notice";
 import Screen from "../../components/kit/Screen";
+import ContactRow from "../../components/settings/ContactRow";
 import SignOutSheet from "../../components/settings/SignOutSheet";
 import { REASON_LABELS } from "../../constants/reportLabels";
 import { spacing } from "../../constants/theme";
-import { useServices } from "../../context/ServicesContext";
 import { useAccount } from "../../context/SessionContext";
 import { isInGoodStanding } from "../../domain/standing";
 import { useCallableMutation } from "../../hooks/useCallable";
 import type { ScreenProps } from "../../types/navigation";
 import { describeStanding } from "../../util/describeStanding";
-import { showToast } from "../../util/toasts";
 
 export default function AccountNoticeScreen({ navigation }: ScreenProps<"AccountNotice">) {
   const { user } = useAccount();
-  const { supportEmail } = useServices();
   const [isSigningOut, setIsSigningOut] = useState(false);
   const acknowledgement = useCallableMutation("acknowledgeWarning");
   const { reason, ...summary } = describeStanding(user);
   const isWarning = isInGoodStanding(user);
-
-  function openMailApp() {
-    openURL(`mailto:${supportEmail}`).catch(() => showToast(`Write to ${supportEmail}`, "info"));
-  }
 
   const footer = isWarning && (
     <Button
@@ -50,12 +43,7 @@ export default function AccountNoticeScreen({ navigation }: ScreenProps<"Account
         </Notice>
       )}
       <View style={styles.rows}>
-        <ListRow
-          icon="mail-outline"
-          label="Think we got it wrong?"
-          description={`Write to ${supportEmail} from the address you sign in with.`}
-          onPress={openMailApp}
-        />
+        <ContactRow label="Appeal or ask a question" />
         <ListRow
           icon="book-outline"
           label="Community rules"
