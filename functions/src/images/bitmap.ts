@@ -7,16 +7,17 @@ export interface Bitmap {
   height: number;
 }
 
-const MAX_SIDE_PIXELS = 2048;
+/** The long side of the largest published copy. */
+const FULL_SIDE_PIXELS = 2048;
 
 export function openBitmap({ pixels, width, height }: Bitmap): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 3 } });
 }
 
-/** Runs `image` at the size of the largest published copy. sharp applies any ICC profile. */
-export async function renderBitmap(image: Sharp): Promise<Bitmap> {
+/** Renders `image` with no side longer than `maxSide`. sharp applies any ICC profile. */
+export async function renderBitmap(image: Sharp, maxSide = FULL_SIDE_PIXELS): Promise<Bitmap> {
   const { data, info } = await image
-    .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: "inside", withoutEnlargement: true })
+    .resize(maxSide, maxSide, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .toColourspace("srgb")
     .raw()

@@ -12,7 +12,7 @@ sharp.cache(false);
  * `PhotoChecker.check` takes a path, so the checker cannot hand its bitmap to `renderCopies`.
  * Keeping the latest result lets both use one decode.
  */
-let latestDecode: { digest: string; bitmap: Bitmap } | undefined;
+let latestDecode: { digest: string; bitmap: Promise<Bitmap> } | undefined;
 
 async function decodeFile(file: Buffer): Promise<Bitmap> {
   try {
@@ -25,10 +25,9 @@ async function decodeFile(file: Buffer): Promise<Bitmap> {
 }
 
 /** Decodes a file that passed `validateImage`. Throws `photo_damaged` if decoding fails. */
-export async function decodeImage(bytes: Uint8Array): Promise<Bitmap> {
+export function decodeImage(bytes: Uint8Array): Promise<Bitmap> {
   const digest = createHash("sha256").update(bytes).digest("hex");
-  if (latestDecode?.digest === digest) return latestDecode.bitmap;
-  const bitmap = await decodeFile(toBuffer(bytes));
-  latestDecode = { digest, bitmap };
-  return bitmap;
+  if (latestDecode?.digest !== digest)
+    latestDecode = { digest, bitmap: decodeFile(toBuffer(bytes)) };
+  return latestDecode.bitmap;
 }

@@ -3,7 +3,7 @@ import { openBitmap } from "./bitmap";
 import { decodeImage } from "./decodeImage";
 import { computePerceptualHash } from "./perceptualHash";
 
-const CARD_WIDTH_PIXELS = 1080;
+export const CARD_WIDTH_PIXELS = 1080;
 const AVATAR_SIDE_PIXELS = 192;
 const WEBP_QUALITY = 75;
 

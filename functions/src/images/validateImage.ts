@@ -19,41 +19,41 @@ export interface ValidImage {
 
 const SEQUENCE_BRANDS = ["avis", "msf1", "hevc", "hevx"];
 const WEBP_ANIMATION_FLAG = 0x02;
+const WEBP_FLAGS_OFFSET = 20;
 
-/** Walks the container without decoding. Throws `RangeError` if `file` is truncated. */
-function inspectContainer(file: Buffer, format: ImageFormat): { isAnimated: boolean } {
+/** Walks the container without decoding. */
+function inspectContainer(file: Buffer, format: ImageFormat) {
   switch (format) {
     case "jpeg":
-      parseJpeg(file);
-      return { isAnimated: false };
-    case "png":
-      return { isAnimated: parsePng(file).some((chunk) => chunk.type === "acTL") };
+      return { isTruncated: parseJpeg(file).isTruncated, isAnimated: false };
+    case "png": {
+      const { chunks, isTruncated } = parsePng(file);
+      return { isTruncated, isAnimated: chunks.some((chunk) => chunk.type === "acTL") };
+    }
     case "webp": {
-      if (file.readUInt32LE(4) + 8 > file.length) throw new RangeError("RIFF is truncated");
       const isExtended = file.toString("latin1", 12, 16) === "VP8X";
-      return { isAnimated: isExtended && (file.readUInt8(20) & WEBP_ANIMATION_FLAG) !== 0 };
+      const flags = isExtended ? (file[WEBP_FLAGS_OFFSET] ?? 0) : 0;
+      return {
+        isTruncated: file.readUInt32LE(4) + 8 > file.length,
+        isAnimated: (flags & WEBP_ANIMATION_FLAG) !== 0,
+      };
     }
     case "heic":
-    case "avif": {
-      const mediaBoxes = parseBoxes(file).filter((box) => box.type === "mdat");
-      // Only the first `mdat` must be whole: a later one belongs to a motion photo's video.
-      if (mediaBoxes[0]?.isTruncated !== false) throw new RangeError("mdat is truncated");
-      return { isAnimated: SEQUENCE_BRANDS.includes(file.toString("latin1", 8, 12)) };
-    }
+    case "avif":
+      return {
+        // Only the first `mdat` must be whole: a later one belongs to a motion photo's video.
+        isTruncated: parseBoxes(file).find((box) => box.type === "mdat")?.isTruncated ?? true,
+        isAnimated: SEQUENCE_BRANDS.includes(file.toString("latin1", 8, 12)),
+      };
   }
 }
 
-/** Reads dimensions and metadata blocks without decoding pixels. */
-export function readImageHeader(file: Buffer): Promise<Metadata> {
-  return sharp(file, { limitInputPixels: false, failOn: "error" }).metadata();
-}
-
-async function measureStillImage(file: Buffer, format: ImageFormat) {
+/** Reads dimensions and metadata blocks without decoding pixels. Throws `photo_damaged`. */
+export async function readImageHeader(file: Buffer): Promise<Metadata> {
   try {
-    if (inspectContainer(file, format).isAnimated) throw new DaylitError("photo_animated");
-    return (await readImageHeader(file)).autoOrient;
+    return await sharp(file, { limitInputPixels: false, failOn: "error" }).metadata();
   } catch (error) {
-    throw error instanceof DaylitError ? error : new DaylitError("photo_damaged", { cause: error });
+    throw new DaylitError("photo_damaged", { cause: error });
   }
 }
 
@@ -65,7 +65,11 @@ export async function validateImage(bytes: Uint8Array): Promise<ValidImage> {
   const format = detectImageFormat(file);
   if (!format) throw new DaylitError("photo_unsupported");
 
-  const { width, height } = await measureStillImage(file, format);
+  const { isAnimated, isTruncated } = inspectContainer(file, format);
+  if (isAnimated) throw new DaylitError("photo_animated");
+  if (isTruncated) throw new DaylitError("photo_damaged");
+
+  const { width, height } = (await readImageHeader(file)).autoOrient;
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) throw new DaylitError("photo_too_many_pixels");
   if (Math.min(width, height) < MIN_PHOTO_SIDE_PIXELS) throw new DaylitError("photo_too_small");
   return { format, width, height };

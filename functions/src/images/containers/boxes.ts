@@ -1,4 +1,4 @@
-import { assertRecordCount } from "./recordLimit";
+import { MAX_RECORD_COUNT } from "./recordLimit";
 
 /** A box of the ISO base media file format, the container of HEIC and AVIF. */
 export interface Box {
@@ -10,14 +10,16 @@ export interface Box {
 
 const SIZE_TO_END = 0;
 const SIZE_IN_64_BITS = 1;
+const VERSION_AND_FLAGS_LENGTH = 4;
 
 /** Lists the boxes in `bytes`, and stops at the first bytes that are not a box header. */
 export function parseBoxes(bytes: Buffer): Box[] {
   const boxes: Box[] = [];
   let offset = 0;
-  while (offset + 8 <= bytes.length) {
+  while (offset + 8 <= bytes.length && boxes.length < MAX_RECORD_COUNT) {
     let size = bytes.readUInt32BE(offset);
     const headerLength = size === SIZE_IN_64_BITS ? 16 : 8;
+    if (offset + headerLength > bytes.length) break;
     if (size === SIZE_IN_64_BITS) size = Number(bytes.readBigUInt64BE(offset + 8));
     else if (size === SIZE_TO_END) size = bytes.length - offset;
     if (size < headerLength) break;
@@ -26,12 +28,25 @@ export function parseBoxes(bytes: Buffer): Box[] {
       payload: bytes.subarray(offset + headerLength, offset + size),
       isTruncated: offset + size > bytes.length,
     });
-    assertRecordCount(boxes.length);
     offset += size;
   }
   return boxes;
 }
 
-export function findBoxPayload(boxes: Box[], type: string): Buffer | undefined {
-  return boxes.find((box) => box.type === type)?.payload;
+function parseChildren(boxes: Box[], parentType: string, headerLength = 0): Box[] {
+  const parent = boxes.find((box) => box.type === parentType);
+  return parent ? parseBoxes(parent.payload.subarray(headerLength)) : [];
+}
+
+/** Returns the children of the top-level `meta` box, which describe the file's images. */
+export function parseMetaBoxes(file: Buffer): Box[] {
+  return parseChildren(parseBoxes(file), "meta", VERSION_AND_FLAGS_LENGTH);
+}
+
+export function parseReferenceBoxes(metaBoxes: Box[]): Box[] {
+  return parseChildren(metaBoxes, "iref", VERSION_AND_FLAGS_LENGTH);
+}
+
+export function parsePropertyBoxes(metaBoxes: Box[]): Box[] {
+  return parseChildren(parseChildren(metaBoxes, "iprp"), "ipco");
 }

@@ -1,4 +1,4 @@
-import { assertRecordCount } from "./recordLimit";
+import { MAX_RECORD_COUNT } from "./recordLimit";
 
 export const JPEG_MARKERS = {
   baselineFrame: 0xc0,
@@ -8,22 +8,20 @@ export const JPEG_MARKERS = {
   quantizationTables: 0xdb,
   restartInterval: 0xdd,
   app0: 0xe0,
-  app1: 0xe1,
-  app2: 0xe2,
+  app15: 0xef,
   comment: 0xfe,
 } as const;
 
 export interface JpegSegment {
   marker: number;
-  /** The offset of `payload` in the file. */
-  payloadOffset: number;
   payload: Buffer;
 }
 
 export interface JpegContainer {
   segments: JpegSegment[];
-  /** The offset after the primary image's EOI marker, where gain maps and videos start. */
-  endOffset: number;
+  /** The bytes after the primary image's EOI marker, such as a gain map or a video. */
+  trailer: Buffer;
+  isTruncated: boolean;
 }
 
 /** Skips entropy-coded data, in which 0xFF is followed by 0x00 or a restart marker. */
@@ -38,18 +36,19 @@ function findMarkerOffset(file: Buffer, startOffset: number): number {
   return -1;
 }
 
-/** Lists the primary image's segments. Throws `RangeError` if `file` ends before EOI. */
+/** Lists the primary image's segments. */
 export function parseJpeg(file: Buffer): JpegContainer {
   const segments: JpegSegment[] = [];
   let offset = findMarkerOffset(file, 2);
-  while (offset !== -1) {
+  while (offset !== -1 && segments.length < MAX_RECORD_COUNT) {
     const marker = file.readUInt8(offset + 1);
-    if (marker === JPEG_MARKERS.endOfImage) return { segments, endOffset: offset + 2 };
-    const payloadOffset = offset + 4;
+    if (marker === JPEG_MARKERS.endOfImage) {
+      return { segments, trailer: file.subarray(offset + 2), isTruncated: false };
+    }
+    if (offset + 4 > file.length) break;
     const segmentEnd = offset + 2 + file.readUInt16BE(offset + 2);
-    segments.push({ marker, payloadOffset, payload: file.subarray(payloadOffset, segmentEnd) });
-    assertRecordCount(segments.length);
+    segments.push({ marker, payload: file.subarray(offset + 4, segmentEnd) });
     offset = findMarkerOffset(file, segmentEnd);
   }
-  throw new RangeError("The JPEG has no EOI marker");
+  return { segments, trailer: Buffer.alloc(0), isTruncated: true };
 }

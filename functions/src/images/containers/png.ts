@@ -1,5 +1,5 @@
 import { crc32 } from "node:zlib";
-import { assertRecordCount } from "./recordLimit";
+import { MAX_RECORD_COUNT } from "./recordLimit";
 
 const SIGNATURE_LENGTH = 8;
 /** The length, type and CRC fields around a chunk's payload. */
@@ -11,19 +11,18 @@ export interface PngChunk {
   payload: Buffer;
 }
 
-/** Lists the chunks before IEND. Throws `RangeError` if `file` ends before IEND. */
-export function parsePng(file: Buffer): PngChunk[] {
+/** Lists the chunks before IEND. */
+export function parsePng(file: Buffer): { chunks: PngChunk[]; isTruncated: boolean } {
   const chunks: PngChunk[] = [];
   let offset = SIGNATURE_LENGTH;
-  while (offset + CHUNK_OVERHEAD <= file.length) {
+  while (offset + CHUNK_OVERHEAD <= file.length && chunks.length < MAX_RECORD_COUNT) {
     const length = file.readUInt32BE(offset);
     const type = file.toString("latin1", offset + 4, offset + 8);
-    if (type === "IEND") return chunks;
+    if (type === "IEND") return { chunks, isTruncated: false };
     chunks.push({ type, payload: file.subarray(offset + 8, offset + 8 + length) });
-    assertRecordCount(chunks.length);
     offset += length + CHUNK_OVERHEAD;
   }
-  throw new RangeError("The PNG has no IEND chunk");
+  return { chunks, isTruncated: true };
 }
 
 /** Returns a copy of `file` with `chunk` directly after IHDR. */

@@ -1,0 +1,39 @@
+import type { HeifLayout } from "../readers/heifLayout";
+import type { PhotoMetadata } from "../readers/metadata";
+import type { MakerFamily } from "./makerFamily";
+
+/** Each writer has its own box order. libheif, which converters use, has none of these. */
+export const HEIC_BOX_ORDERS = {
+  apple: "dinf pitm iinf iref iprp idat iloc",
+  samsung: "iinf pitm iprp iloc idat iref",
+  android: "iloc iinf pitm iprp idat iref",
+};
+
+/** True if the HEIC is laid out the way that the cameras of `family` write it. */
+export function matchesHeicProfile(
+  family: MakerFamily,
+  { boxOrder, isTiled, hasThumbnailItem, hasDepthMap }: HeifLayout,
+  { camera, samsungTrailer }: PhotoMetadata,
+): boolean {
+  if (!isTiled) return false;
+  switch (family) {
+    case "apple":
+      // Apple's converters and editors drop the thumbnail. So does Portrait mode, which has depth.
+      return (
+        boxOrder === HEIC_BOX_ORDERS.apple &&
+        camera.makerNoteHeader.startsWith("Apple iOS") &&
+        (hasThumbnailItem || hasDepthMap)
+      );
+    case "samsung":
+      return (
+        boxOrder === HEIC_BOX_ORDERS.samsung &&
+        (hasThumbnailItem || samsungTrailer.has("Image_UTC_Data"))
+      );
+    case "android":
+      // Any app can use Android's writer, so the EXIF thumbnail has to vouch for the picture.
+      return boxOrder === HEIC_BOX_ORDERS.android && camera.thumbnail !== undefined;
+    case "google":
+    case "other":
+      return false;
+  }
+}

@@ -1,0 +1,81 @@
+import {
+  JPEG_MARKERS,
+  type JpegSegment,
+  parseJpeg,
+} from "../../../../functions/src/images/containers/jpeg";
+
+/** What a JPEG's encoder chose. Copying metadata onto a file changes none of it. */
+export interface JpegEncoding {
+  /**
+   * Both layouts are baseline colour with the standard Huffman tables. "packed" has one segment
+   * for each kind of table, as hardware writes. "split" has one for each table, as libjpeg writes.
+   * Progressive and optimized files are "other": a camera has no time for the second pass.
+   */
+  tableLayout: "packed" | "split" | "other";
+  /** The luminance quantization table in zigzag order, as hexadecimal digits. */
+  luminanceTable: string;
+  /** The libjpeg quality that yields `luminanceTable`, or null for a custom table. */
+  libjpegQuality: number | null;
+  subsampling: "4:2:0" | "4:2:2" | "other";
+  hasRestartInterval: boolean;
+  /** The identifiers of the APP segments in file order, such as "Exif", "JFIF" and "Adobe". */
+  appIdentifiers: string[];
+}
+
+/** Table K.1 of ITU-T T.81 in zigzag order, which libjpeg scales by its quality setting. */
+const STANDARD_LUMINANCE_TABLE = [
+  16, 11, 12, 14, 12, 10, 16, 14, 13, 14, 18, 17, 16, 19, 24, 40, 26, 24, 22, 22, 24, 49, 35, 37,
+  29, 40, 58, 51, 61, 60, 57, 51, 56, 55, 64, 72, 92, 78, 64, 68, 87, 69, 55, 56, 80, 109, 81, 87,
+  95, 98, 103, 104, 103, 62, 77, 113, 121, 112, 100, 120, 92, 101, 103, 99,
+];
+/** The combined payload length of the four Huffman tables in T.81, Annex K. */
+const STANDARD_HUFFMAN_LENGTH = 416;
+const QUANTIZATION_TABLE_LENGTH = 65;
+const LUMINANCE_SAMPLING_OFFSET = 7;
+const SUBSAMPLINGS: Record<number, JpegEncoding["subsampling"]> = { 0x22: "4:2:0", 0x21: "4:2:2" };
+
+function buildLibjpegTable(quality: number): string {
+  const percent = quality < 50 ? Math.floor(5000 / quality) : 200 - 2 * quality;
+  const scaled = STANDARD_LUMINANCE_TABLE.map((value) => Math.round((value * percent) / 100));
+  return Buffer.from(scaled.map((value) => Math.min(Math.max(value, 1), 255))).toString("hex");
+}
+
+const LIBJPEG_QUALITIES = new Map(
+  Array.from({ length: 100 }, (_, index) => [buildLibjpegTable(index + 1), index + 1]),
+);
+
+function getPayloads(segments: JpegSegment[], marker: number): Buffer[] {
+  return segments.filter((segment) => segment.marker === marker).map(({ payload }) => payload);
+}
+
+function getTableLayout(quantization: Buffer[], huffman: Buffer[]): JpegEncoding["tableLayout"] {
+  if (Buffer.concat(huffman).length !== STANDARD_HUFFMAN_LENGTH) return "other";
+  if (Buffer.concat(quantization).length < 2 * QUANTIZATION_TABLE_LENGTH) return "other";
+  if (quantization.length === 1 && huffman.length === 1) return "packed";
+  return quantization.length === 2 && huffman.length === 4 ? "split" : "other";
+}
+
+function getAppIdentifier({ payload }: JpegSegment): string {
+  const header = payload.toString("latin1", 0, 18);
+  // Apple marks a file that has several images by extending the JFIF header with "AMPF".
+  if (header.startsWith("JFIF") && header.endsWith("AMPF")) return "AMPF";
+  return /^\w*/.exec(header)?.[0] ?? "";
+}
+
+export function readJpegEncoding(file: Buffer): JpegEncoding {
+  const { segments } = parseJpeg(file);
+  const [frame] = getPayloads(segments, JPEG_MARKERS.baselineFrame);
+  const quantization = getPayloads(segments, JPEG_MARKERS.quantizationTables);
+  const huffman = getPayloads(segments, JPEG_MARKERS.huffmanTables);
+  const luminanceTable = quantization[0]?.toString("hex", 1, QUANTIZATION_TABLE_LENGTH) ?? "";
+  return {
+    tableLayout: frame ? getTableLayout(quantization, huffman) : "other",
+    luminanceTable,
+    libjpegQuality: LIBJPEG_QUALITIES.get(luminanceTable) ?? null,
+    subsampling: SUBSAMPLINGS[frame?.[LUMINANCE_SAMPLING_OFFSET] ?? 0] ?? "other",
+    hasRestartInterval: getPayloads(segments, JPEG_MARKERS.restartInterval).length > 0,
+    appIdentifiers: segments
+      .filter(({ marker }) => marker >= JPEG_MARKERS.app0 && marker <= JPEG_MARKERS.app15)
+      .map(getAppIdentifier),
+  };
+}
