@@ -9,6 +9,7 @@ import { colors } from "./constants/theme";
 import { CallProvider } from "./context/CallContext";
 import { MatchesProvider } from "./context/MatchesContext";
 import { OutboxProvider } from "./context/OutboxContext";
+import { PhotoUploadsProvider } from "./context/PhotoUploadsContext";
 import { QueryProvider } from "./context/QueryProvider";
 import { ServicesContext, type Services } from "./context/ServicesContext";
 import { SessionProvider, useSession } from "./context/SessionContext";
@@ -43,7 +44,9 @@ function SessionGate() {
       <MatchesProvider>
         <OutboxProvider>
           <CallProvider>
-            <RootNavigator account={session} />
+            <PhotoUploadsProvider>
+              <RootNavigator account={session} />
+            </PhotoUploadsProvider>
           </CallProvider>
         </OutboxProvider>
       </MatchesProvider>

@@ -69,7 +69,7 @@ export default defineConfig(
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   // Playwright names its fixture callback `use`, which is not the React hook.
   { files: ["test/**/*.ts"], rules: { "react-hooks/rules-of-hooks": "off" } },
-  restrictImports(["index.ts", "functions/*.ts", "adapters/**"], []),
+  restrictImports(["index.ts", "settings.ts", "functions/*.ts", "adapters/**"], []),
   restrictImports(["functions/src/**"], [NO_ADAPTERS, ...forbidLayers(APP_LAYERS)]),
   restrictImports(["App.tsx"], [NO_ADAPTERS, NO_SERVER_CODE, NO_FIREBASE]),
   APP_LAYERS.map((layer, index) =>

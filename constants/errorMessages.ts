@@ -49,14 +49,12 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   photo_too_small: `That photo is too small. It needs at least ${MIN_PHOTO_SIDE_PIXELS} pixels on its short side.`,
   too_many_photos: `A profile holds ${MAX_PHOTOS_PER_PROFILE} photos. Remove one to add another.`,
   too_many_uploads: `You can upload ${MAX_UPLOADS_PER_DAY} photos a day. Try again tomorrow.`,
-  photos_changed: "Your photos have just changed. Please try again.",
 
   limit_reached: "You've used this week's Nudges. You get more on Monday.",
   profile_unavailable: "This profile is no longer available.",
   switch_cooldown: `You can switch modes once every ${MODE_SWITCH_COOLDOWN_DAYS} days.`,
   match_unavailable: "This conversation is no longer available",
 
-  call_busy: "They can't take a call right now.",
   call_in_progress: "You're already in a call.",
   call_ended: "That call has ended.",
   too_many_calls: "That's a lot of calls in a short time. Send a message, or try again later.",

@@ -13,6 +13,8 @@ export const colors = {
   danger: "#b53a52",
   dangerTint: "#fbecef",
   scrim: "rgba(29, 37, 38, 0.5)",
+  callShade: "rgba(6, 34, 38, 0.62)",
+  callControl: "rgba(254, 254, 254, 0.22)",
 } as const;
 
 export type ColorName = keyof typeof colors;

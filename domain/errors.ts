@@ -38,14 +38,12 @@ export const ERROR_CODES = [
   "photo_too_small",
   "too_many_photos",
   "too_many_uploads",
-  "photos_changed",
   // Nudges, modes and matches
   "limit_reached",
   "profile_unavailable",
   "switch_cooldown",
   "match_unavailable",
   // Calls
-  "call_busy",
   "call_in_progress",
   "call_ended",
   "too_many_calls",
