@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import AppText from "./AppText";
 import type { IconName } from "./Icon";
@@ -11,11 +11,17 @@ interface EmptyStateProps extends PropsWithChildren {
   description: string;
 }
 
+/** On a shorter phone the icon would push the buttons off the screen. */
+const MIN_HEIGHT_FOR_ICON = 640;
+
 /** Says why there is nothing to show. `children` are the buttons for the next step. */
 export default function EmptyState({ icon, title, description, children }: EmptyStateProps) {
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <IconCircle icon={icon} size={72} color="waiting" background="nudgeTint" />
+      {height >= MIN_HEIGHT_FOR_ICON && (
+        <IconCircle icon={icon} size={72} color="waiting" background="nudgeTint" />
+      )}
       <AppText role="heading" variant="headline" isCentered>
         {title}
       </AppText>

@@ -9,8 +9,6 @@ interface PhotoProps extends Pick<ImageProps, "style" | "contentFit"> {
 }
 
 const FADE_MS = 200;
-/** Faces are mostly in the upper part of a portrait, so a crop takes more from the bottom. */
-const CROP_POSITION = { top: "30%", left: "50%" } as const;
 
 export default function Photo({ url, label = "", contentFit = "cover", style }: PhotoProps) {
   const isMotionReduced = useReducedMotion();
@@ -23,7 +21,6 @@ export default function Photo({ url, label = "", contentFit = "cover", style }: 
       // Other members' photos are never written to the phone's disk.
       cachePolicy="memory"
       contentFit={contentFit}
-      contentPosition={contentFit === "cover" ? CROP_POSITION : "center"}
       transition={isMotionReduced ? 0 : FADE_MS}
       style={[{ backgroundColor: colors.field }, style]}
     />

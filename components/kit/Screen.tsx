@@ -68,7 +68,11 @@ export default function Screen({
         <KeyboardScrollView
           footer={bottomBar}
           refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, layout === "scroll" && styles.padded]}
+          contentContainerStyle={[
+            styles.content,
+            layout === "scroll" && styles.padded,
+            background === "tint" && styles.belowSameTint,
+          ]}
         >
           {children}
         </KeyboardScrollView>
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1 },
   padded: { gap: spacing.lg, padding: spacing.gutter },
+  belowSameTint: { paddingTop: spacing.xs },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,

@@ -36,12 +36,24 @@ export default function SwitchModeScreen() {
     <Screen
       title="Switch mode"
       footer={
-        <Button
-          label={`Switch to ${nextName}`}
-          isDisabled={isCoolingDown || !switchConfirmationSchema.safeParse(confirmation).success}
-          isLoading={switchMode.isPending}
-          onPress={() => switchMode.mutate({ mode, confirmation })}
-        />
+        <>
+          {!isCoolingDown && (
+            <TextField
+              label={`Type ${SWITCH_CONFIRMATION} to confirm`}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              returnKeyType="done"
+              value={confirmation}
+              onChangeText={setConfirmation}
+            />
+          )}
+          <Button
+            label={`Switch to ${nextName}`}
+            isDisabled={isCoolingDown || !switchConfirmationSchema.safeParse(confirmation).success}
+            isLoading={switchMode.isPending}
+            onPress={() => switchMode.mutate({ mode, confirmation })}
+          />
+        </>
       }
     >
       <AppText role="heading" variant="headline" color="accent">
@@ -71,16 +83,6 @@ export default function SwitchModeScreen() {
             : `If you switch now, your next switch can be on ${formatDate(nowMs + MODE_SWITCH_COOLDOWN_DAYS * DAY_MS)}.`
         }
       />
-      {!isCoolingDown && (
-        <TextField
-          label={`Type ${SWITCH_CONFIRMATION} to confirm`}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="done"
-          value={confirmation}
-          onChangeText={setConfirmation}
-        />
-      )}
     </Screen>
   );
 }
