@@ -1,0 +1,105 @@
+import { useRef, useState } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+import { colors, radii, spacing, typography } from "../../constants/theme";
+import { MAX_MESSAGE_LENGTH } from "../../domain/limits";
+import { countCharacters, hasVisibleCharacter, normalizeText } from "../../domain/text";
+import { formatCount } from "../../util/formatting";
+import AppText from "../kit/AppText";
+import IconButton from "../kit/IconButton";
+import { getPlatformInputProps, platformInputStyle } from "./composerInput";
+
+interface ComposerProps {
+  initialText: string;
+  /** Receives null when the text box is empty. */
+  onDraftChange: (text: string | null) => void;
+  onSend: (body: string) => void;
+}
+
+const COUNTER_THRESHOLD = 0.9 * MAX_MESSAGE_LENGTH;
+const CONTROL_HEIGHT = 48;
+
+export default function Composer({ initialText, onDraftChange, onSend }: ComposerProps) {
+  const inputRef = useRef<TextInput>(null);
+  const [text, setText] = useState(initialText);
+  const body = normalizeText(text);
+  const characterCount = countCharacters(body);
+  // Longer text is kept and refused, so that a paste is never cut.
+  const excessCount = characterCount - MAX_MESSAGE_LENGTH;
+  const canSend = hasVisibleCharacter(body) && excessCount <= 0;
+
+  function changeText(newText: string) {
+    setText(newText);
+    onDraftChange(newText === "" ? null : newText);
+  }
+
+  function sendText() {
+    if (!canSend) return;
+    onSend(body);
+    changeText("");
+  }
+
+  return (
+    <View style={styles.composer}>
+      {characterCount >= COUNTER_THRESHOLD && (
+        <AppText variant="counter" color={excessCount > 0 ? "danger" : "muted"} style={styles.counter}>
+          {excessCount > 0 && `${formatCount(excessCount, "character")} too long · `}
+          {characterCount.toLocaleString("en")} / {MAX_MESSAGE_LENGTH.toLocaleString("en")}
+        </AppText>
+      )}
+      <View style={styles.controls}>
+        <TextInput
+          ref={inputRef}
+          aria-label="Message"
+          placeholder="Message"
+          multiline
+          value={text}
+          onChangeText={changeText}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          style={[styles.input, platformInputStyle]}
+          {...getPlatformInputProps(sendText)}
+        />
+        <IconButton
+          icon="arrow-up"
+          label="Send"
+          color="page"
+          background="accent"
+          isDisabled={!canSend}
+          onPress={() => {
+            sendText();
+            inputRef.current?.focus();
+          }}
+          style={styles.sendButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  counter: { textAlign: "right" },
+  controls: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT,
+    maxHeight: 128,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 14,
+    paddingBottom: 14,
+    borderRadius: radii.card,
+    backgroundColor: colors.field,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    outlineColor: colors.accent,
+  },
+  sendButton: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT },
+});

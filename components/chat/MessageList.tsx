@@ -1,0 +1,70 @@
+import { useState, type ReactElement, type RefObject } from "react";
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from "react-native";
+import { colors, spacing } from "../../constants/theme";
+import type { ThreadRow } from "../../util/chat/threadRows";
+import IconButton from "../kit/IconButton";
+import MessageRow from "./MessageRow";
+
+interface MessageListProps {
+  listRef: RefObject<FlatList<ThreadRow> | null>;
+  /** Newest first. */
+  rows: ThreadRow[];
+  /** Shown above the oldest row. */
+  header: ReactElement;
+  onOldestReached: () => void;
+}
+
+/** Within this distance of the newest row, the list follows new messages. */
+const FOLLOW_DISTANCE = 160;
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
+
+function renderRow({ item }: ListRenderItemInfo<ThreadRow>) {
+  return <MessageRow {...item} />;
+}
+
+export default function MessageList({ listRef, rows, header, onOldestReached }: MessageListProps) {
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  return (
+    <View style={styles.container}>
+      <FlatList
+        ref={listRef}
+        role="log"
+        aria-label="Messages"
+        tabIndex={0}
+        inverted
+        data={rows}
+        keyExtractor={({ clientId }) => clientId}
+        renderItem={renderRow}
+        ListFooterComponent={header}
+        initialNumToRender={20}
+        onEndReached={onOldestReached}
+        onEndReachedThreshold={0.2}
+        onScroll={({ nativeEvent }) => setIsScrolledUp(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isScrolledUp && (
+        <IconButton
+          icon="chevron-down"
+          label="Go to the latest message"
+          background="page"
+          onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
+          style={styles.latestButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  latestButton: {
+    position: "absolute",
+    alignSelf: "center",
+    bottom: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+});

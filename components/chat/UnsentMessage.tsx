@@ -1,0 +1,55 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../constants/theme";
+import { useOutbox } from "../../context/OutboxContext";
+import type { ThreadRow } from "../../util/chat/threadRows";
+import AppText from "../kit/AppText";
+import ConfirmSheet from "../kit/ConfirmSheet";
+import Icon from "../kit/Icon";
+import Touchable from "../kit/Touchable";
+import Bubble from "./Bubble";
+
+/** A tap sends the message again, and a long press offers to delete it. */
+export default function UnsentMessage({ clientId, body, isGroupStart }: ThreadRow) {
+  const outbox = useOutbox();
+  const [isDeleteOpen, setIsDeleteOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        onPress={() => outbox.retry(clientId)}
+        onLongPress={() => setIsDeleteOpen(true)}
+        accessibilityActions={[{ name: "delete", label: "Delete" }]}
+        onAccessibilityAction={() => setIsDeleteOpen(true)}
+      >
+        <Bubble body={body} variant="unsent" isGroupStart={isGroupStart} />
+        <View style={styles.status}>
+          <Icon name="alert-circle" size={16} color="danger" />
+          <AppText variant="help" color="danger" style={styles.label}>
+            Not sent – tap to retry
+          </AppText>
+        </View>
+      </Touchable>
+      {isDeleteOpen && (
+        <ConfirmSheet
+          title="Delete this message?"
+          description="We'll stop trying to send it."
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() => outbox.remove((entry) => entry.clientId === clientId)}
+          onClose={() => setIsDeleteOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  label: { flexShrink: 1 },
+});
