@@ -1,0 +1,87 @@
+import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
+import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
+import { setLogLevel } from "firebase/firestore";
+import { test as baseTest } from "vitest";
+import { createBackend } from "../support/backend";
+
+export const RULES = await readFile("firestore.rules", "utf8");
+
+// The SDK logs every denied request.
+setLogLevel("silent");
+
+/**
+ * Vitest's `test` with these fixtures:
+ * - `backend`: one emulator project for the file.
+ * - `connectAs(member)`: a client that is subject to the rules, signed out if `member` is null.
+ * - `pair`: two new members with an active match.
+ */
+export const test = baseTest.extend({
+  backend: [
+    // eslint-disable-next-line no-empty-pattern -- Vitest requires a destructured first parameter.
+    async ({}, use) => {
+      const backend = createBackend();
+      await use(backend);
+      await backend.close();
+    },
+    { scope: "file" },
+  ],
+
+  connectAs: [
+    async ({ backend: { projectId } }, use) => {
+      const environment = await initializeTestEnvironment({ projectId, firestore: { rules: RULES } });
+      await use((member) => {
+        if (member === null) return environment.unauthenticatedContext().firestore();
+        const claims = { moderator: member.role === "moderator" };
+        return environment.authenticatedContext(member.userId, claims).firestore();
+      });
+      await environment.cleanup();
+    },
+    { scope: "file" },
+  ],
+
+  pair: async ({ backend }, use) => {
+    const [maya, theo] = await Promise.all([backend.createMember(), backend.createMember()]);
+    await use({ maya, theo, matchId: await backend.createMatch(maya, theo) });
+  },
+});
+
+/** Changes only the user document, so that the test shows that the rules read the live account. */
+function createAccountChange(changes) {
+  return async (backend, { maya }) => {
+    await backend.collections.users.doc(maya.userId).update(changes);
+    return maya;
+  };
+}
+
+/** Everyone who must have no access to a match. `arrange(backend, pair)` returns that caller. */
+export const OUTSIDERS = [
+  { name: "a signed-out visitor", arrange: async () => null },
+  { name: "a token without an account", arrange: async () => ({ userId: randomUUID() }) },
+  { name: "a stranger", arrange: (backend) => backend.createMember() },
+  { name: "a moderator", arrange: (backend) => backend.createModerator() },
+  {
+    name: "an ex-match",
+    async arrange(backend, { maya, theo, matchId }) {
+      await backend.callAs(theo, "unmatch", { matchId });
+      return maya;
+    },
+  },
+  {
+    name: "a blocked member",
+    async arrange(backend, { maya, theo }) {
+      await backend.callAs(theo, "block", { profileId: maya.profileId });
+      return maya;
+    },
+  },
+  {
+    name: "a member whose match is paused",
+    async arrange(backend, { maya, theo }) {
+      await backend.callAs(theo, "switchMode", { mode: "hookups", confirmation: "SWITCH" });
+      return maya;
+    },
+  },
+  { name: "a suspended member", arrange: createAccountChange({ status: "suspended" }) },
+  { name: "a banned member", arrange: createAccountChange({ status: "banned" }) },
+  { name: "a member under review", arrange: createAccountChange({ isUnderReview: true }) },
+];
