@@ -32,6 +32,18 @@ service cloud.firestore {
       return request.resource.data.keys().toSet() == keys.toSet();
     }
 
+    // The limit is 2,000 code points, as in the app. size() counts UTF-16 code units, so longer
+    // text is counted by a pattern, in which RE2 allows at most 1,000 repetitions of a term.
+    function isMessageBody(body) {
+      return body is string
+        && body.trim().size() > 0
+        && (body.size() <= 2000 || body.matches('(?s)(.{1000})?.{1,1000}'));
+    }
+
+    function isRandomUuid(id) {
+      return id.matches('[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}');
+    }
+
     match /users/{userId} {
       allow get: if isOwner(userId);
     }
@@ -61,13 +73,11 @@ service cloud.firestore {
         allow read: if canView(getMatch(matchId));
         allow create: if canSend(matchId)
           && hasExactKeys(['clientId', 'matchId', 'senderProfileId', 'body', 'sentAt', 'readAt'])
-          && clientId.matches('[0-9a-f-]{36}')
+          && isRandomUuid(clientId)
           && request.resource.data.clientId == clientId
           && request.resource.data.matchId == matchId
           && request.resource.data.senderProfileId == getCaller().activeProfileId
-          && request.resource.data.body is string
-          && request.resource.data.body.size() > 0
-          && request.resource.data.body.size() <= 2000
+          && isMessageBody(request.resource.data.body)
           && request.resource.data.sentAt == request.time
           && request.resource.data.readAt == null;
       }

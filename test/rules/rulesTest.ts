@@ -4,8 +4,8 @@ import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { setLogLevel } from "firebase/firestore";
 import { test as baseTest } from "vitest";
 import { createBackend } from "../support/backend";
+import { createMatchedPair } from "../support/messages";
 
-export const RULES = await readFile("firestore.rules", "utf8");
 
 // The SDK logs every denied request.
 setLogLevel("silent");
@@ -29,7 +29,8 @@ export const test = baseTest.extend({
 
   connectAs: [
     async ({ backend: { projectId } }, use) => {
-      const environment = await initializeTestEnvironment({ projectId, firestore: { rules: RULES } });
+      const rules = await readFile("firestore.rules", "utf8");
+      const environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
       await use((member) => {
         if (member === null) return environment.unauthenticatedContext().firestore();
         const claims = { moderator: member.role === "moderator" };
@@ -40,10 +41,7 @@ export const test = baseTest.extend({
     { scope: "file" },
   ],
 
-  pair: async ({ backend }, use) => {
-    const [maya, theo] = await Promise.all([backend.createMember(), backend.createMember()]);
-    await use({ maya, theo, matchId: await backend.createMatch(maya, theo) });
-  },
+  pair: async ({ backend }, use) => use(await createMatchedPair(backend)),
 });
 
 /** Changes only the user document, so that the test shows that the rules read the live account. */

@@ -1,6 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { getTimestamp } from "../../functions/src/dependencies";
 
+export async function createMatchedPair({ createMember, createMatch }, options = {}) {
+  const [maya, theo] = await Promise.all(
+    ["Maya", "Theo"].map((displayName) => createMember({ displayName, ...options })),
+  );
+  return { maya, theo, matchId: await createMatch(maya, theo) };
+}
+
 export function buildOutgoingMessage(matchId, sender, body = "Hello") {
   return { clientId: randomUUID(), matchId, senderProfileId: sender.profileId, body };
 }
