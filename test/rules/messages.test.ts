@@ -71,7 +71,7 @@ describe("a participant", () => {
 
   test("has a read-only thread after the other account is deleted", async ({ backend, connectAs, pair: { maya, theo, matchId } }) => {
     await insertMessage(backend, matchId, theo);
-    await backend.callAs(theo, "deleteAccount", { confirmation: "DELETE" });
+    await backend.callAs(theo, "deleteAccount", { isConfirmed: true });
     const client = connectAs(maya);
     await assertSucceeds(client.collection(`matches/${matchId}/messages`).get());
     await assertFails(createMessage(client, buildOutgoingMessage(matchId, maya)));

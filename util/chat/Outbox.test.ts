@@ -23,6 +23,7 @@ function startOutbox({ send = (_, deliver) => deliver(), storage = {}, delivered
     ...dependencies,
     outbox,
     storage,
+    deliveredIds,
     enqueue: (clientId, matchId = "match") => outbox.enqueue({ clientId, matchId, body: "Hello" }),
     getStatuses: () => outbox.getEntries().map(({ status }) => status),
     getDeliveredIds: () => [...deliveredIds],
