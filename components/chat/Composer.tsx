@@ -41,7 +41,11 @@ export default function Composer({ initialText, onDraftChange, onSend }: Compose
   return (
     <View style={styles.composer}>
       {characterCount >= COUNTER_THRESHOLD && (
-        <AppText variant="counter" color={excessCount > 0 ? "danger" : "muted"} style={styles.counter}>
+        <AppText
+          variant="counter"
+          color={excessCount > 0 ? "danger" : "muted"}
+          style={styles.counter}
+        >
           {excessCount > 0 && `${formatCount(excessCount, "character")} too long · `}
           {characterCount.toLocaleString("en")} / {MAX_MESSAGE_LENGTH.toLocaleString("en")}
         </AppText>

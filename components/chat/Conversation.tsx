@@ -44,7 +44,11 @@ export default function Conversation({ match }: { match: MatchWithCard }) {
         </View>
       )}
       {match.card !== null && !draft.isLoading && (
-        <Composer initialText={draft.value ?? ""} onDraftChange={draft.storeValue} onSend={handleSend} />
+        <Composer
+          initialText={draft.value ?? ""}
+          onDraftChange={draft.storeValue}
+          onSend={handleSend}
+        />
       )}
     </>
   );

@@ -1,6 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { DELETED_USER_NAME } from "../../constants/reportLabels";
 import type { MatchWithCard } from "../../context/MatchesContext";
+import { useActiveProfile } from "../../context/SessionContext";
+import { getOtherProfileId } from "../../domain/documents/match";
 import { useCallableMutation } from "../../hooks/useCallable";
+import Button from "../kit/Button";
 import ConfirmSheet from "../kit/ConfirmSheet";
+import ListRow from "../kit/ListRow";
+import Sheet from "../kit/Sheet";
 import MatchMenu from "../safety/MatchMenu";
 
 interface ConversationMenuProps {
@@ -9,28 +17,48 @@ interface ConversationMenuProps {
   onClose: () => void;
 }
 
-/** The Unmatch / Block / Report menu, or the removal of a deleted account's thread. */
+/** Unmatch / Block / Report, or Remove / Report for the thread of a deleted account. */
 export default function ConversationMenu({ match, onMatchEnded, onClose }: ConversationMenuProps) {
+  const navigation = useNavigation();
+  const profileId = getOtherProfileId(match, useActiveProfile().id);
+  const [isConfirming, setIsConfirming] = useState(false);
   const removal = useCallableMutation("unmatch", {
     meta: { isErrorShownInline: true },
     onSuccess: onMatchEnded,
   });
+  const displayName = match.card?.displayName ?? DELETED_USER_NAME;
+  const target = { profileId, displayName, matchId: match.id };
 
-  if (match.card) {
-    const { profileId, displayName } = match.card;
-    const target = { profileId, displayName, matchId: match.id };
+  function openReport() {
+    onClose();
+    navigation.navigate("Report", target);
+  }
+
+  if (match.card)
     return <MatchMenu target={target} onMatchEnded={onMatchEnded} onClose={onClose} />;
+  if (isConfirming) {
+    return (
+      <ConfirmSheet
+        title="Remove this conversation?"
+        description="You won't be able to read it again."
+        confirmLabel="Remove"
+        isDestructive
+        isLoading={removal.isPending}
+        error={removal.error}
+        onConfirm={() => removal.mutate({ matchId: match.id })}
+        onClose={onClose}
+      />
+    );
   }
   return (
-    <ConfirmSheet
-      title="Remove this conversation?"
-      description="Its messages are deleted for good."
-      confirmLabel="Remove"
-      isDestructive
-      isLoading={removal.isPending}
-      error={removal.error}
-      onConfirm={() => removal.mutate({ matchId: match.id })}
-      onClose={onClose}
-    />
+    <Sheet title={displayName} onClose={onClose}>
+      <ListRow
+        icon="trash-outline"
+        label="Remove conversation"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ListRow icon="flag-outline" label="Report" isDestructive onPress={openReport} />
+      <Button label="Cancel" variant="text" onPress={onClose} />
+    </Sheet>
   );
 }

@@ -24,7 +24,13 @@ export default function ConversationTitle({ matchId, card }: ConversationTitlePr
       style={[styles.title, { maxWidth }]}
     >
       <Avatar url={card.photos[0]?.avatarUrl} size={32} />
-      <AppText variant="title" color="accent" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+      <AppText
+        variant="title"
+        color="accent"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}
+      >
         {card.displayName}
       </AppText>
     </Touchable>
@@ -32,6 +38,11 @@ export default function ConversationTitle({ matchId, card }: ConversationTitlePr
 }
 
 const styles = StyleSheet.create({
-  title: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  title: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
   name: { flexShrink: 1 },
 });

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
+import { DELETED_USER_NAME } from "../../constants/reportLabels";
 import { colors, radii, spacing } from "../../constants/theme";
 import type { MatchWithCard } from "../../context/MatchesContext";
 import { useMatchPreview } from "../../hooks/chat/useMatchPreview";
-import { DELETED_USER_NAME, formatActivityTime } from "../../util/chat/labels";
+import { formatActivityTime } from "../../util/chat/labels";
 import { getActivityTimeMs, isNewMatch } from "../../util/chat/matchSections";
 import AppText from "../kit/AppText";
 import Avatar from "../kit/Avatar";
@@ -57,19 +58,34 @@ export default function MatchRow({ match, nowMs, onOpen, onOpenMenu }: MatchRowP
               {text}
             </AppText>
             {(isNew || isUnread) && (
-              <Tag label={isNew ? "New" : unreadLabel} color="text" background="nudge" isCompact style={styles.badge} />
+              <Tag
+                label={isNew ? "New" : unreadLabel}
+                color="text"
+                background="nudge"
+                isCompact
+                style={styles.badge}
+              />
             )}
           </View>
         </View>
       </Touchable>
-      <IconButton icon="ellipsis-vertical" label={`Options for ${name}`} color="muted" onPress={onOpenMenu} />
+      <IconButton
+        icon="ellipsis-vertical"
+        label={`Options for ${name}`}
+        color="muted"
+        onPress={onOpenMenu}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  newRow: { marginBottom: spacing.sm, borderRadius: radii.sheet, backgroundColor: colors.nudgeTint },
+  newRow: {
+    marginBottom: spacing.sm,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.nudgeTint,
+  },
   summary: {
     flex: 1,
     flexDirection: "row",

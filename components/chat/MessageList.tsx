@@ -39,7 +39,9 @@ export default function MessageList({ listRef, rows, header, onOldestReached }: 
         initialNumToRender={20}
         onEndReached={onOldestReached}
         onEndReachedThreshold={0.2}
-        onScroll={({ nativeEvent }) => setIsScrolledUp(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledUp(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
+        }
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -18,7 +18,8 @@ interface ThreadHeaderProps {
 /** Shown above the oldest row: the state of what has not loaded, or the start of the conversation. */
 export default function ThreadHeader({ match, thread, nowMs }: ThreadHeaderProps) {
   const { data, error } = thread;
-  if (!data) return error ? <ErrorState error={error} onRetry={thread.refetch} /> : <ThreadSkeleton />;
+  if (!data)
+    return error ? <ErrorState error={error} onRetry={thread.refetch} /> : <ThreadSkeleton />;
 
   if (data.hasOlder) {
     return (

@@ -33,7 +33,10 @@ export default function MatchesScreen() {
       title="No matches yet"
       description="When you and someone Nudge each other, you can chat and call here."
     >
-      <Button label="Go to Discover" onPress={() => navigation.navigate("Tabs", { screen: "Discover" })} />
+      <Button
+        label="Go to Discover"
+        onPress={() => navigation.navigate("Tabs", { screen: "Discover" })}
+      />
     </EmptyState>
   );
 
@@ -62,7 +65,9 @@ export default function MatchesScreen() {
           />
         )}
       </QueryView>
-      {menuMatch && <ConversationMenu match={menuMatch} onMatchEnded={closeMenu} onClose={closeMenu} />}
+      {menuMatch && (
+        <ConversationMenu match={menuMatch} onMatchEnded={closeMenu} onClose={closeMenu} />
+      )}
     </Screen>
   );
 }

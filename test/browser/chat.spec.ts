@@ -11,7 +11,10 @@ import {
 } from "./steps/chat";
 import { expect, test } from "./support";
 
-test("Acceptance 5: a Nudge back makes one match in which both can send a message", async ({ server, openAs }) => {
+test("Acceptance 5: a Nudge back makes one match in which both can send a message", async ({
+  server,
+  openAs,
+}) => {
   const maya = await server.createMember({ displayName: "Maya" });
   const theo = await server.createMember({ displayName: "Theo" });
   await server.callAs(maya, "buildBatch");
@@ -26,7 +29,10 @@ test("Acceptance 5: a Nudge back makes one match in which both can send a messag
   await expect(getThread(theoPage).getByText(/\d\d:\d\d · Read/)).toBeVisible();
   await sendText(mayaPage, "Hello Theo");
 
-  for (const [page, otherName] of [[mayaPage, "Theo"], [theoPage, "Maya"]]) {
+  for (const [page, otherName] of [
+    [mayaPage, "Theo"],
+    [theoPage, "Maya"],
+  ]) {
     await expectBubbles(page, ["Hello <b>Maya</b> 👋", "Hello Theo"]);
     await page.getByRole("button", { name: "Back" }).click();
     await getTab(page, "Matches").click();
@@ -35,7 +41,10 @@ test("Acceptance 5: a Nudge back makes one match in which both can send a messag
   expect((await server.collections.matches.get()).size).toBe(1);
 });
 
-test("scrolling loads a long thread without gaps while new messages arrive", async ({ server, openAs }) => {
+test("scrolling loads a long thread without gaps while new messages arrive", async ({
+  server,
+  openAs,
+}) => {
   const { maya, theo, matchId } = await createMatchedPair(server);
   const bodies = Array.from({ length: 34 }, (_, index) => `Message ${index}`);
   await Promise.all(

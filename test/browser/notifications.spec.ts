@@ -1,14 +1,19 @@
 import { createMatchedPair, insertMessage } from "../support/messages";
 import { expectBubbles, getMatchRow, getTab, openChat, setVisibility } from "./steps/chat";
+import { signOut } from "./steps/signOut";
 import { expect, test } from "./support";
 
 async function countTokens(server, { userId }) {
   return (await server.collections.pushTokens.where("userId", "==", userId).get()).size;
 }
 
-test("Acceptance 9: a message received in the background pushes no name and no mode", async ({ server, openAs }) => {
+test("Acceptance 9: a message received in the background pushes no name and no mode", async ({
+  server,
+  openAs,
+}) => {
   const { maya, theo, matchId } = await createMatchedPair(server, { mode: "hookups" });
-  const readUnreadCount = async () => (await server.readMatch(matchId)).unreadCounts[maya.profileId];
+  const readUnreadCount = async () =>
+    (await server.readMatch(matchId)).unreadCounts[maya.profileId];
   const page = await openAs(maya);
   await openChat(page, "Theo");
 
@@ -26,7 +31,10 @@ test("Acceptance 9: a message received in the background pushes no name and no m
   await expect.poll(readUnreadCount).toBe(0);
 });
 
-test("a tapped push opens Matches, whose badges clear once the chat is read", async ({ server, openAs }) => {
+test("a tapped push opens Matches, whose badges clear once the chat is read", async ({
+  server,
+  openAs,
+}) => {
   const { maya, theo, matchId } = await createMatchedPair(server);
   await insertMessage(server, matchId, theo, { body: "Rye" });
   const page = await openAs(maya);
@@ -41,7 +49,10 @@ test("a tapped push opens Matches, whose badges clear once the chat is read", as
   await expect(getTab(page, "Matches")).toHaveAccessibleName("Matches");
 });
 
-test("a device is registered from the permission prompt until sign-out", async ({ server, openAs }) => {
+test("a device is registered from the permission prompt until sign-out", async ({
+  server,
+  openAs,
+}) => {
   const maya = await server.createMember();
   const page = await openAs(maya, { showPrompts: true });
   await page.getByRole("button", { name: "Turn on notifications" }).click();
@@ -60,6 +71,8 @@ test("toggles changed in quick succession are all saved", async ({ server, openA
   await page.getByText("Calls", { exact: true }).click();
 
   const reference = server.collections.notificationChoices.doc(maya.userId);
-  await expect.poll(async () => (await reference.get()).data()).toEqual({ matches: true, messages: false, calls: false });
+  await expect
+    .poll(async () => (await reference.get()).data())
+    .toEqual({ matches: true, messages: false, calls: false });
   await expect(page.getByRole("switch", { checked: true })).toHaveAccessibleName("New matches");
 });

@@ -9,16 +9,23 @@ import {
   UNAVAILABLE_TEXT,
 } from "./steps/chat";
 import { signInWithCode } from "./steps/signIn";
+import { signOut } from "./steps/signOut";
 import { expect, goOffline, goOnline, test } from "./support";
 
 const COMMIT_URL = /documents:commit/;
 const DENIED_COMMIT_ERROR = /status of 403 .*documents:commit/;
 
 function waitForDeniedCommit(page) {
-  return page.waitForResponse((response) => COMMIT_URL.test(response.url()) && response.status() === 403);
+  return page.waitForResponse(
+    (response) => COMMIT_URL.test(response.url()) && response.status() === 403,
+  );
 }
 
-test("Acceptance 10: a block ends the match, fails waiting messages and hides both people", async ({ server, openAs, consoleErrors }) => {
+test("Acceptance 10: a block ends the match, fails waiting messages and hides both people", async ({
+  server,
+  openAs,
+  consoleErrors,
+}) => {
   consoleErrors.allowPattern(DENIED_COMMIT_ERROR);
   const { maya, theo, matchId } = await createMatchedPair(server);
   const [mayaPage, theoPage] = await Promise.all([openAs(maya), openAs(theo)]);
@@ -44,7 +51,10 @@ test("Acceptance 10: a block ends the match, fails waiting messages and hides bo
   }
 });
 
-test("Acceptance 11: a message sent offline is marked, and sends once after reconnecting", async ({ server, openAs }) => {
+test("Acceptance 11: a message sent offline is marked, and sends once after reconnecting", async ({
+  server,
+  openAs,
+}) => {
   const { maya, matchId } = await createMatchedPair(server);
   const page = await openAs(maya);
   await openChat(page, "Theo");
@@ -82,7 +92,10 @@ test("queued messages survive a restart and lost acknowledgements", async ({ ser
   await expectBubbles(page, bodies);
 });
 
-test("another account on the same phone neither sees nor sends queued messages", async ({ server, openAs }) => {
+test("another account on the same phone neither sees nor sends queued messages", async ({
+  server,
+  openAs,
+}) => {
   const { maya, theo, matchId } = await createMatchedPair(server);
   const page = await openAs(maya);
   await openChat(page, "Theo");
@@ -91,7 +104,9 @@ test("another account on the same phone neither sees nor sends queued messages",
   await page.getByRole("button", { name: "Back" }).click();
   await signOut(page);
   await page.unroute(COMMIT_URL);
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Queued by Maya");
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain("Queued by Maya");
 
   await page.evaluate(() => localStorage.setItem("promptStep", '"done"'));
   await signInWithCode(page, server, theo.email);

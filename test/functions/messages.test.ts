@@ -41,7 +41,10 @@ describe("handleMessageCreated", () => {
   });
 
   test("keeps the newest message when events arrive out of order", async ({ backend, pair }) => {
-    const older = await insertMessage(backend, pair.matchId, pair.theo, { body: "Older", ageMs: 1 });
+    const older = await insertMessage(backend, pair.matchId, pair.theo, {
+      body: "Older",
+      ageMs: 1,
+    });
     const newer = await insertMessage(backend, pair.matchId, pair.theo, { body: "Newer" });
     await handleMessageCreated(backend, newer);
     await handleMessageCreated(backend, older);
@@ -60,7 +63,10 @@ describe("handleMessageCreated", () => {
 
   test("leaves no unread count when it races a read", async ({ backend, pair }) => {
     const message = await insertMessage(backend, pair.matchId, pair.theo);
-    await Promise.all([handleMessageCreated(backend, message), markRead(backend, pair.maya, message)]);
+    await Promise.all([
+      handleMessageCreated(backend, message),
+      markRead(backend, pair.maya, message),
+    ]);
     expect(await readUnreadCount(backend, pair.matchId, pair.maya)).toBe(0);
   });
 
@@ -72,7 +78,10 @@ describe("handleMessageCreated", () => {
   });
 
   test("counts a missed call as unread without a push", async ({ backend, pair }) => {
-    await handleMessageCreated(backend, await insertMessage(backend, pair.matchId, pair.theo, MISSED_CALL));
+    await handleMessageCreated(
+      backend,
+      await insertMessage(backend, pair.matchId, pair.theo, MISSED_CALL),
+    );
 
     expect(await backend.readMatch(pair.matchId)).toMatchObject({
       lastMessage: MISSED_CALL,

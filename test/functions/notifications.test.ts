@@ -50,7 +50,9 @@ describe("handleMatchCreated", () => {
     await setUnseenBy(backend, pair.matchId, [pair.maya]);
     await handleMatchCreated(backend, pair.matchId);
     await handleMatchCreated(backend, pair.matchId);
-    expect(backend.sentPushes).toEqual([{ userId: pair.maya.userId, text: "You have a new match" }]);
+    expect(backend.sentPushes).toEqual([
+      { userId: pair.maya.userId, text: "You have a new match" },
+    ]);
   });
 
   test("sends nothing for a match that has already ended", async ({ backend, pair }) => {
@@ -90,7 +92,10 @@ describe("push tokens", () => {
   });
 });
 
-test("deleteNotificationData deletes one member's tokens and choices", async ({ backend, pair }) => {
+test("deleteNotificationData deletes one member's tokens and choices", async ({
+  backend,
+  pair,
+}) => {
   const choicesReference = backend.collections.notificationChoices.doc(pair.maya.userId);
   await choicesReference.set(DEFAULT_NOTIFICATION_CHOICES);
   await registerToken(backend, pair.maya, "maya");

@@ -4,7 +4,6 @@ import { test } from "../rules/rulesTest";
 import { sendOverFlappingConnection } from "../support/flappingConnection";
 import { buildOutgoingMessage, insertMessage, readBodies } from "../support/messages";
 
-
 describe("sendMessage", () => {
   test("counts an existing own message as sent", async ({ backend, connectAs, pair }) => {
     const appBackend = { firestore: connectAs(pair.maya) };
@@ -14,20 +13,36 @@ describe("sendMessage", () => {
     expect(await readBodies(backend, pair.matchId)).toEqual([message.body]);
   });
 
-  test("does not count the other person's message as sent", async ({ backend, connectAs, pair }) => {
+  test("does not count the other person's message as sent", async ({
+    backend,
+    connectAs,
+    pair,
+  }) => {
     const { clientId } = await insertMessage(backend, pair.matchId, pair.theo);
     const message = { ...buildOutgoingMessage(pair.matchId, pair.maya), clientId };
-    await expect(sendMessage({ firestore: connectAs(pair.maya) }, message)).rejects.toThrow("match_unavailable");
+    await expect(sendMessage({ firestore: connectAs(pair.maya) }, message)).rejects.toThrow(
+      "match_unavailable",
+    );
   });
 
-  test("is refused for a message queued before a mode switch", async ({ backend, connectAs, pair }) => {
+  test("is refused for a message queued before a mode switch", async ({
+    backend,
+    connectAs,
+    pair,
+  }) => {
     const message = buildOutgoingMessage(pair.matchId, pair.maya);
     await backend.callAs(pair.maya, "switchMode", { mode: "hookups", confirmation: "SWITCH" });
-    await expect(sendMessage({ firestore: connectAs(pair.maya) }, message)).rejects.toThrow("match_unavailable");
+    await expect(sendMessage({ firestore: connectAs(pair.maya) }, message)).rejects.toThrow(
+      "match_unavailable",
+    );
   });
 });
 
-test("20 messages over a flapping connection arrive once and in order", async ({ backend, connectAs, pair }) => {
+test("20 messages over a flapping connection arrive once and in order", async ({
+  backend,
+  connectAs,
+  pair,
+}) => {
   const appBackend = { firestore: connectAs(pair.maya) };
   const bodies = Array.from({ length: 20 }, (_, index) => `Message ${index}`);
   await sendOverFlappingConnection(

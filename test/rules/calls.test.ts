@@ -8,7 +8,9 @@ const SIGNAL = { payload: "offer" };
 /** Stores a call in which Theo has signalled, and returns the paths of the call and its signals. */
 async function insertCall({ firestore }, { matchId, maya, theo }, state = "active") {
   const call = `matches/${matchId}/calls/${randomUUID()}`;
-  const [mayaSignal, theoSignal] = [maya, theo].map(({ profileId }) => `${call}/signals/${profileId}`);
+  const [mayaSignal, theoSignal] = [maya, theo].map(
+    ({ profileId }) => `${call}/signals/${profileId}`,
+  );
   await Promise.all([firestore.doc(call).set({ state }), firestore.doc(theoSignal).set(SIGNAL)]);
   return { call, mayaSignal, theoSignal };
 }

@@ -13,11 +13,21 @@ test("the recipient cannot read an unanswered Nudge", async ({ backend, connectA
   await backend.callAs(theo, "buildBatch");
   await backend.callAs(theo, "nudge", { profileId: maya.profileId });
   const isReceived = ["toProfileId", "==", maya.profileId];
-  const [nudge] = (await backend.firestore.collection("nudges").where(...isReceived).get()).docs;
+  const [nudge] = (
+    await backend.firestore
+      .collection("nudges")
+      .where(...isReceived)
+      .get()
+  ).docs;
 
   const client = connectAs(maya);
   await assertFails(client.doc(nudge.ref.path).get());
-  await assertFails(client.collection("nudges").where(...isReceived).get());
+  await assertFails(
+    client
+      .collection("nudges")
+      .where(...isReceived)
+      .get(),
+  );
 });
 
 test("a member lists their own matches", async ({ connectAs, pair: { maya, matchId } }) => {
@@ -33,7 +43,11 @@ test("a member cannot list their paused and ended matches", async ({ connectAs, 
   await assertFails(listMatches(connectAs(pair.maya), pair.maya.profileId, "profileIds"));
 });
 
-test("a member cannot list the matches of their other mode", async ({ backend, connectAs, pair }) => {
+test("a member cannot list the matches of their other mode", async ({
+  backend,
+  connectAs,
+  pair,
+}) => {
   await backend.callAs(pair.maya, "switchMode", { mode: "hookups", confirmation: "SWITCH" });
   await assertFails(listMatches(connectAs(pair.maya), pair.maya.profileId));
 });
@@ -41,7 +55,11 @@ test("a member cannot list the matches of their other mode", async ({ backend, c
 test("a member cannot create a match", async ({ backend, connectAs, pair: { maya } }) => {
   const profileIds = [maya.profileId, (await backend.createMember()).profileId];
   const match = { profileIds, viewerProfileIds: profileIds, state: "active" };
-  await assertFails(connectAs(maya).doc(`matches/${getMatchId(...profileIds)}`).set(match));
+  await assertFails(
+    connectAs(maya)
+      .doc(`matches/${getMatchId(...profileIds)}`)
+      .set(match),
+  );
 });
 
 test("a participant cannot change or delete the match", async ({ connectAs, pair }) => {

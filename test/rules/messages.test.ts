@@ -41,7 +41,9 @@ describe("a participant", () => {
     ["another matchId", { matchId: "another" }],
     ["a call summary", { call: { outcome: "missed", durationSeconds: 0 } }],
   ])("cannot send %s", async ([, overrides], { connectAs, pair: { maya, matchId } }) => {
-    await assertFails(createMessage(connectAs(maya), buildOutgoingMessage(matchId, maya), overrides));
+    await assertFails(
+      createMessage(connectAs(maya), buildOutgoingMessage(matchId, maya), overrides),
+    );
   });
 
   test("cannot use an id that is not a UUID", async ({ connectAs, pair: { maya, matchId } }) => {
@@ -62,14 +64,22 @@ describe("a participant", () => {
 
   test("cannot set readAt on a received message", async ({ backend, connectAs, pair }) => {
     const message = await insertMessage(backend, pair.matchId, pair.theo);
-    await assertFails(getReference(connectAs(pair.maya), message).update({ readAt: serverTimestamp() }));
+    await assertFails(
+      getReference(connectAs(pair.maya), message).update({ readAt: serverTimestamp() }),
+    );
   });
 
   test("cannot query messages across matches", async ({ connectAs, pair: { maya, matchId } }) => {
-    await assertFails(connectAs(maya).collectionGroup("messages").where("matchId", "==", matchId).get());
+    await assertFails(
+      connectAs(maya).collectionGroup("messages").where("matchId", "==", matchId).get(),
+    );
   });
 
-  test("has a read-only thread after the other account is deleted", async ({ backend, connectAs, pair: { maya, theo, matchId } }) => {
+  test("has a read-only thread after the other account is deleted", async ({
+    backend,
+    connectAs,
+    pair: { maya, theo, matchId },
+  }) => {
     await insertMessage(backend, matchId, theo);
     await backend.callAs(theo, "deleteAccount", { isConfirmed: true });
     const client = connectAs(maya);

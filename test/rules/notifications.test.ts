@@ -29,7 +29,11 @@ describe("notification choices", () => {
     await assertFails(getReference(connectAs(theo), maya).set(CHOICES));
   });
 
-  test("cannot be written for a deleted account", async ({ backend, connectAs, pair: { maya } }) => {
+  test("cannot be written for a deleted account", async ({
+    backend,
+    connectAs,
+    pair: { maya },
+  }) => {
     await backend.collections.users.doc(maya.userId).update({ status: "deleted" });
     await assertFails(getReference(connectAs(maya), maya).set(CHOICES));
   });

@@ -6,7 +6,6 @@ import { test as baseTest } from "vitest";
 import { createBackend } from "../support/backend";
 import { createMatchedPair } from "../support/messages";
 
-
 // The SDK logs every denied request.
 setLogLevel("silent");
 

@@ -37,7 +37,9 @@ test("Matches and Chat", async ({ server, openAs }) => {
     { call: { outcome: "ended", durationSeconds: 754 }, isOwn: true, ageMs: 2 * HOUR_MS },
     { call: { outcome: "missed", durationSeconds: 0 }, isRead: false, ageMs: HOUR_MS },
   ]);
-  const sam = await addMatch(server, maya, "Sam", [{ body: "Lovely to meet you", ageMs: 9 * DAY_MS }]);
+  const sam = await addMatch(server, maya, "Sam", [
+    { body: "Lovely to meet you", ageMs: 9 * DAY_MS },
+  ]);
   await server.callAs(sam, "deleteAccount", { isConfirmed: true });
   const page = await openAs(maya);
   const goBack = () => page.getByRole("button", { name: "Back" }).click();

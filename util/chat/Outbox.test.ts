@@ -9,7 +9,12 @@ const neverSettle = () => new Promise(() => undefined);
 const advanceTime = (durationMs = 0) => vi.advanceTimersByTimeAsync(durationMs);
 
 /** Starts an outbox on `storage`. `send(message, deliver)` is the network in front of the server. */
-function startOutbox({ send = (_, deliver) => deliver(), storage = {}, deliveredIds = new Set(), ...overrides } = {}) {
+function startOutbox({
+  send = (_, deliver) => deliver(),
+  storage = {},
+  deliveredIds = new Set(),
+  ...overrides
+} = {}) {
   const dependencies = {
     sendMessage: vi.fn(async (message) => send(message, () => deliveredIds.add(message.clientId))),
     readEntries: async () => storage.entries ?? null,

@@ -2,8 +2,6 @@ import type { CallSummary } from "../../domain/documents/message";
 import { DAY_MS, SECOND_MS } from "../../domain/time";
 import { formatCount, formatDate, formatDuration, formatTime, formatWeekday } from "../formatting";
 
-export const DELETED_USER_NAME = "Deleted user";
-
 const DAYS_PER_WEEK = 7;
 const SECONDS_PER_MINUTE = 60;
 
@@ -25,7 +23,9 @@ export function formatDay(timeMs: number, nowMs: number): string {
 export function formatActivityTime(timeMs: number, nowMs: number): string {
   const dayCount = countDaysBetween(timeMs, nowMs);
   if (dayCount <= 0) return formatTime(timeMs);
-  return dayCount < DAYS_PER_WEEK ? formatDay(timeMs, nowMs) : new Date(timeMs).toLocaleDateString();
+  return dayCount < DAYS_PER_WEEK
+    ? formatDay(timeMs, nowMs)
+    : new Date(timeMs).toLocaleDateString();
 }
 
 /** "today", "yesterday", "on Tuesday" or "on 5 January 2027" */

@@ -27,7 +27,13 @@ test("groups one sender's messages that are at most five minutes apart", () => {
 test("labels the first message of each local day", () => {
   const times = ["01T09:00", "05T09:00", "07T23:59", "08T00:00", "08T11:00"];
   const rows = buildRows(times.map((time) => buildMessage(time, "own", time)));
-  expect(rows.map(({ dayLabel }) => dayLabel)).toEqual(["1 January 2027", "Tuesday", "Yesterday", "Today", null]);
+  expect(rows.map(({ dayLabel }) => dayLabel)).toEqual([
+    "1 January 2027",
+    "Tuesday",
+    "Yesterday",
+    "Today",
+    null,
+  ]);
 });
 
 test("shows a message once while it is in both the thread and the outbox", () => {
@@ -46,5 +52,7 @@ test("puts the receipt on the newest own text that was delivered", () => {
     buildMessage("d", "other", "08T10:03"),
   ];
   const rows = buildRows(messages, [{ clientId: "e", status: "failed" }]);
-  expect(rows.filter(({ hasReceipt }) => hasReceipt)).toMatchObject([{ clientId: "b", status: "read" }]);
+  expect(rows.filter(({ hasReceipt }) => hasReceipt)).toMatchObject([
+    { clientId: "b", status: "read" },
+  ]);
 });

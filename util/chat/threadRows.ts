@@ -46,7 +46,13 @@ export function buildThreadRows(
   const items: ThreadItem[] = [
     ...entries
       .filter(({ clientId }) => !deliveredIds.has(clientId))
-      .map(({ clientId, body, status }) => ({ clientId, body, status, isOwn: true, sentAtMs: null }))
+      .map(({ clientId, body, status }) => ({
+        clientId,
+        body,
+        status,
+        isOwn: true,
+        sentAtMs: null,
+      }))
       .reverse(),
     ...messages.map((message) => toThreadItem(message, profileId)),
   ];

@@ -23,7 +23,9 @@ export async function openChat(page, displayName) {
   await getTab(page, "Matches").click();
   await getMatchRow(page, displayName).click();
   await expect(getThread(page)).toBeVisible();
-  await expect(getThread(page).getByRole("progressbar", { name: "Loading", exact: true })).toBeHidden();
+  await expect(
+    getThread(page).getByRole("progressbar", { name: "Loading", exact: true }),
+  ).toBeHidden();
 }
 
 export async function sendText(page, text) {
