@@ -7,6 +7,7 @@ export function getFunctionsBuildOptions(sourceDirectory: string): BuildOptions 
     entryPoints: [resolveFromRoot(sourceDirectory, "index.ts")],
     outfile: resolveFromRoot(sourceDirectory, "lib/index.js"),
     bundle: true,
+    sourcemap: true,
     packages: "external",
     platform: "node",
     target: "node20",

@@ -1,6 +1,5 @@
 import { createWriteStream, mkdirSync } from "node:fs";
 import { dirname } from "node:path";
-import { createInterface } from "node:readline";
 import firebaseConfig from "../../firebase.dev.json";
 import { resolveFromRoot } from "../../scripts/paths";
 import { PORTS, PROJECT_ID } from "../addresses";
@@ -20,7 +19,6 @@ interface EmulatorOptions {
   configPath?: string;
   extraArguments?: string[];
   environment?: Record<string, string>;
-  onOutputLine?: (line: string) => void;
 }
 
 /** Starts the Auth, Firestore and Functions emulators, and logs to `EMULATOR_LOG_PATH`. */
@@ -29,7 +27,6 @@ export function startEmulators({
   configPath = resolveFromRoot("firebase.dev.json"),
   extraArguments = [],
   environment,
-  onOutputLine,
 }: EmulatorOptions) {
   const emulators = startProcess(
     "firebase",
@@ -44,7 +41,13 @@ export function startEmulators({
     ],
     {
       cwd: stateDirectory,
-      env: { ...process.env, ...environment, DAYLIT_STATE_DIRECTORY: stateDirectory },
+      env: {
+        ...process.env,
+        ...environment,
+        DAYLIT_STATE_DIRECTORY: stateDirectory,
+        // In seconds. The default of 10 is too short while the app is bundled on the same cores.
+        FUNCTIONS_DISCOVERY_TIMEOUT: "60",
+      },
       stdio: ["ignore", "pipe", "pipe"],
       // Keeps Ctrl-C from reaching the CLI twice: a second SIGINT makes it skip the data export.
       detached: true,
@@ -53,21 +56,16 @@ export function startEmulators({
 
   mkdirSync(dirname(EMULATOR_LOG_PATH), { recursive: true });
   const log = createWriteStream(EMULATOR_LOG_PATH);
-  const ready = new Promise<void>((resolve, reject) => {
-    function handleLine(line: string) {
-      log.write(`${line}\n`);
-      onOutputLine?.(line);
-      if (line.includes("All emulators ready")) resolve();
-      if (line.includes("Failed to load function definition")) {
-        reject(new LaunchError(`The functions failed to load: see ${EMULATOR_LOG_PATH}.`));
-      }
-    }
-    for (const input of [emulators.child.stdout, emulators.child.stderr]) {
-      if (input) createInterface({ input }).on("line", handleLine);
-    }
-    void emulators.exitCode.then(() =>
-      reject(new LaunchError(`The emulators failed to start: see ${EMULATOR_LOG_PATH}.`)),
-    );
+  let hasLoadedFunctions = false;
+  emulators.onOutputLine((line) => {
+    log.write(`${line}\n`);
+    hasLoadedFunctions ||= line.includes("Loaded functions definitions");
+  });
+
+  const failureMessage = `The emulators failed to start: see ${EMULATOR_LOG_PATH}.`;
+  const ready = emulators.waitForOutput("All emulators ready", failureMessage).then(() => {
+    // The CLI reports that it is ready even if the functions bundle threw while loading.
+    if (!hasLoadedFunctions) throw new LaunchError(failureMessage);
   });
   return { ...emulators, ready };
 }

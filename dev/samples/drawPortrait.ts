@@ -55,12 +55,7 @@ function drawFigure(seed: string, appearance: Appearance, pictureIndex: number):
   }).toString();
 }
 
-/** Draws a 4:5 WebP portrait. `seed` picks the colours; `pictureIndex` varies pose and backdrop. */
-export function drawPortrait(
-  seed: string,
-  appearance: Appearance,
-  pictureIndex = 0,
-): Promise<Buffer> {
+function drawPortrait(seed: string, appearance: Appearance, pictureIndex: number): Promise<Buffer> {
   const seedSum = Buffer.from(seed).reduce((sum, byte) => sum + byte, 0);
   const [topColor, bottomColor] =
     GRADIENTS[(seedSum + pictureIndex) % GRADIENTS.length] ?? GRADIENTS[0];
@@ -73,4 +68,15 @@ export function drawPortrait(
       <g transform="translate(0 ${HEIGHT - WIDTH})">${drawFigure(seed, appearance, pictureIndex)}</g>
     </svg>`;
   return sharp(Buffer.from(svg.trim())).webp({ effort: 0 }).toBuffer();
+}
+
+/** Draws `count` 4:5 WebP portraits of one person. `seed` picks the colours. */
+export function drawPortraits(
+  seed: string,
+  appearance: Appearance,
+  count: number,
+): Promise<Buffer[]> {
+  return Promise.all(
+    Array.from({ length: count }, (_, index) => drawPortrait(seed, appearance, index)),
+  );
 }

@@ -1,17 +1,10 @@
-import { drawPortrait } from "../../../dev/samples/drawPortrait";
+import { drawPortraits } from "../../../dev/samples/drawPortrait";
+import { SAMPLES } from "../../../dev/samples/samples";
 
-const APPEARANCES = {
-  Maya: { head: "longCurly", skin: "tan" },
-  Theo: { head: "short4", skin: "medium" },
-  Inês: { head: "bun", skin: "light" },
-  Sam: { head: "twists", skin: "brown" },
-};
-
-/** Draws `pictureCount` WebP portraits of one person. */
+/** Draws `pictureCount` WebP portraits of one person, who looks like the sample named `name`. */
 export function drawPictures(name = "Maya", pictureCount = 1) {
-  const appearances = Object.values(APPEARANCES);
-  const appearance = APPEARANCES[name] ?? appearances[name.length % appearances.length];
-  return Promise.all(
-    Array.from({ length: pictureCount }, (_, index) => drawPortrait(name, appearance, index)),
-  );
+  const { appearance } =
+    SAMPLES.find(({ displayName }) => displayName === name) ??
+    SAMPLES[name.length % SAMPLES.length];
+  return drawPortraits(name, appearance, pictureCount);
 }

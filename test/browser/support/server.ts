@@ -3,6 +3,7 @@ import { rm } from "node:fs/promises";
 import { expect } from "@playwright/test";
 import { deleteApp, initializeApp } from "firebase-admin/app";
 import { AUTH_URL, FIRESTORE_URL, PROJECT_ID } from "../../../dev/addresses";
+import { LISBON } from "../../../dev/samples/samples";
 import { checkerModeSchema, writeCheckerMode } from "../../../dev/server/configurableChecker";
 import { findSignInCode, readSentMail } from "../../../dev/server/recordingMailer";
 import { readSentPushes } from "../../../dev/server/recordingPushService";
@@ -13,8 +14,6 @@ import { createMemberFactory } from "../../support/members";
 import { createServerActions } from "../../support/serverActions";
 import { drawPictures } from "./pictures";
 import { createSession } from "./session";
-
-const LISBON = { lat: 38.72, lng: -9.14 };
 
 const EMULATOR_DATA_URLS = [
   `${FIRESTORE_URL}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`,

@@ -1,0 +1,51 @@
+import { createServer } from "node:http";
+import { parseArgs } from "node:util";
+import { initializeApp } from "firebase-admin/app";
+import { createDependencies } from "../functions/src/dependencies";
+import { resolveFromRoot } from "../scripts/paths";
+import { PORTS, PROJECT_ID } from "./addresses";
+import { createDeskApp } from "./desk/createDeskApp";
+import { EMULATOR_LOG_PATH, STACK_PORTS, startEmulators } from "./launcher/emulators";
+import { watchDevFunctions } from "./launcher/functionsBundle";
+import { startServer } from "./launcher/httpServer";
+import { startMetro } from "./launcher/metro";
+import { requireEmulatorPrograms, requireFreePorts } from "./launcher/prerequisites";
+import { LaunchError, runLauncher } from "./launcher/runLauncher";
+import { printFunctionLog, printInstructions, printSignInCodes } from "./launcher/terminalOutput";
+import { seedSamples } from "./samples/seedSamples";
+import { writeCheckerMode } from "./server/configurableChecker";
+import { createStandIns } from "./server/standIns";
+import { prepareStateDirectory } from "./server/statePaths";
+
+void runLauncher(async (registerService) => {
+  const { real } = parseArgs({ options: { real: { type: "boolean", default: false } } }).values;
+  requireEmulatorPrograms();
+  await requireFreePorts(STACK_PORTS);
+  console.log("Starting the emulators and bundling the app…");
+
+  const paths = prepareStateDirectory(resolveFromRoot(".dev"));
+  writeCheckerMode(paths.checkerMode, real ? "real" : "0.1");
+  const dependencies = createDependencies(
+    initializeApp({ projectId: PROJECT_ID }),
+    createStandIns(paths),
+  );
+
+  registerService(await watchDevFunctions());
+  registerService(await startServer(createServer(createDeskApp(dependencies, paths)), PORTS.desk));
+  const emulators = registerService(
+    startEmulators({
+      stateDirectory: paths.directory,
+      extraArguments: [`--import=${paths.emulatorData}`, "--export-on-exit"],
+    }),
+  );
+  emulators.onOutputLine(printFunctionLog);
+  const metro = registerService(
+    startMetro({ EXPO_PUBLIC_CALL_TRANSPORT: real ? "webrtc" : "loopback" }),
+  );
+  await Promise.all([emulators.ready.then(() => seedSamples(dependencies)), metro.ready]);
+
+  printInstructions(real);
+  printSignInCodes(paths.mail);
+  await Promise.race([emulators.exitCode, metro.exitCode]);
+  throw new LaunchError(`Expo or the emulators stopped: see above and ${EMULATOR_LOG_PATH}.`);
+});
