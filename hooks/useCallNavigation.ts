@@ -1,1 +1,20 @@
-export function useCallNavigation(): void {}
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { Keyboard } from "react-native";
+import { useCallController, useCallState } from "../context/CallContext";
+
+/** Opens the call screen over any other whenever there is a call. The screen closes itself. */
+export function useCallNavigation(): void {
+  const navigation = useNavigation();
+  const controller = useCallController();
+  const { status } = useCallState();
+
+  useEffect(() => {
+    if (status === "idle") return;
+    Keyboard.dismiss();
+    navigation.navigate("VideoCall", undefined, { pop: true });
+  }, [navigation, status]);
+
+  // A sign-out or a sanction removes the navigator, and the camera must not outlive its screen.
+  useEffect(() => controller.closeCall, [controller]);
+}

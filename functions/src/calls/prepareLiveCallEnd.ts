@@ -1,24 +1,16 @@
 import type { Transaction } from "firebase-admin/firestore";
 import type { UserDocument } from "../../../domain/documents/user";
-import { getTimestamp, type Dependencies } from "../dependencies";
+import type { Dependencies } from "../dependencies";
 import type { ApplyWrites } from "../transactions";
+import { readLiveCall } from "./liveCalls";
+import { prepareCallEnd } from "./prepareCallEnd";
 
 /** Ends the live call of `user`, if there is one, for both participants. */
 export async function prepareLiveCallEnd(
-  { collections, clock }: Dependencies,
+  dependencies: Dependencies,
   transaction: Transaction,
   user: UserDocument,
 ): Promise<ApplyWrites> {
-  if (user.liveCall === null) return () => {};
-  const { matchId, callId } = user.liveCall;
-  const participants = await transaction.get(
-    collections.users.where("liveCall.callId", "==", callId),
-  );
-  return () => {
-    const reference = collections.getCalls(matchId).doc(callId);
-    transaction.update(reference, { state: "ended", endedAt: getTimestamp(clock) });
-    for (const participant of participants.docs) {
-      transaction.update(participant.ref, { liveCall: null });
-    }
-  };
+  const call = await readLiveCall(dependencies, transaction, user);
+  return call ? prepareCallEnd(dependencies, transaction, call) : () => {};
 }

@@ -1,0 +1,9 @@
+import { useCallController } from "../../context/CallContext";
+import { useActiveProfile } from "../../context/SessionContext";
+
+/** Returns the function that calls a match. The call screen opens by itself. */
+export function useStartCall(): (matchId: string) => void {
+  const controller = useCallController();
+  const profile = useActiveProfile();
+  return (matchId) => controller.startCall(matchId, profile.id);
+}
