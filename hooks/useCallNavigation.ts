@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { Keyboard } from "react-native";
-import { useCallController, useCallState } from "../context/CallContext";
+import { useCallState } from "../context/CallContext";
 
 /** Opens the call screen over any other whenever there is a call. The screen closes itself. */
 export function useCallNavigation(): void {
   const navigation = useNavigation();
-  const controller = useCallController();
   const { status } = useCallState();
 
   useEffect(() => {
@@ -14,7 +13,4 @@ export function useCallNavigation(): void {
     Keyboard.dismiss();
     navigation.navigate("VideoCall", undefined, { pop: true });
   }, [navigation, status]);
-
-  // A sign-out or a sanction removes the navigator, and the camera must not outlive its screen.
-  useEffect(() => controller.closeCall, [controller]);
 }

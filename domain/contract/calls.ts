@@ -18,7 +18,10 @@ const callReferenceSchema = z.object({ matchId: matchIdSchema, callId: idSchema 
 export type CallReference = z.output<typeof callReferenceSchema>;
 
 export const callsContract = {
-  startCall: defineCallable("member", z.object({ matchId: matchIdSchema })).withResult<JoinedCall>(),
+  startCall: defineCallable(
+    "member",
+    z.object({ matchId: matchIdSchema }),
+  ).withResult<JoinedCall>(),
   acceptCall: defineCallable("member", callReferenceSchema).withResult<JoinedCall>(),
   declineCall: defineCallable("account", callReferenceSchema).withResult<void>(),
   renewCall: defineCallable("member", callReferenceSchema).withResult<void>(),

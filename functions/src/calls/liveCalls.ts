@@ -1,11 +1,17 @@
 import type { Transaction } from "firebase-admin/firestore";
 import { CALL_LEASE_MS, type CallDocument } from "../../../domain/documents/call";
 import type { UserDocument } from "../../../domain/documents/user";
+import type { Collections } from "../collections";
 import { getTimestamp, type Dependencies } from "../dependencies";
 import type { Clock } from "../interfaces";
 
 export function isOverdue(call: CallDocument, clock: Clock): boolean {
   return call.deadlineAt !== null && call.deadlineAt.toMillis() <= clock.now();
+}
+
+/** A call holds no user ids, so its participants are found through their `liveCall`. */
+export function queryParticipants({ users }: Collections, call: CallDocument) {
+  return users.where("liveCall.callId", "==", call.id);
 }
 
 export async function readLiveCall(

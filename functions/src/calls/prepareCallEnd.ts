@@ -5,7 +5,7 @@ import { SECOND_MS } from "../../../domain/time";
 import { getTimestamp, type Dependencies } from "../dependencies";
 import type { Clock } from "../interfaces";
 import type { ApplyWrites } from "../transactions";
-import { isOverdue } from "./liveCalls";
+import { isOverdue, queryParticipants } from "./liveCalls";
 
 function getDurationSeconds(call: CallDocument, clock: Clock): number {
   if (!call.acceptedAt || !call.deadlineAt) return 0;
@@ -25,7 +25,7 @@ export async function prepareCallEnd(
   unansweredOutcome: "missed" | "declined" = "missed",
 ): Promise<ApplyWrites> {
   const { id, matchId, callerProfileId, calleeProfileId } = call;
-  const participants = await transaction.get(collections.users.where("liveCall.callId", "==", id));
+  const participants = await transaction.get(queryParticipants(collections, call));
   const outcome: CallSummary["outcome"] = call.state === "active" ? "ended" : unansweredOutcome;
   const endedAt = getTimestamp(clock);
 
@@ -44,7 +44,7 @@ export async function prepareCallEnd(
       senderProfileId: callerProfileId,
       body: "",
       sentAt: endedAt,
-      readAt: null,
+      readAt: outcome === "missed" ? null : endedAt,
       call: { outcome, durationSeconds: getDurationSeconds(call, clock) },
     });
   };

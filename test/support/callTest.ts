@@ -1,0 +1,7 @@
+import { test as backendTest } from "./backendTest";
+import { createCallPair } from "./calls";
+
+/** Adds a `pair` fixture: two matched members with no call yet. */
+export const test = backendTest.extend({
+  pair: async ({ backend }, use) => use(await createCallPair(backend)),
+});
