@@ -1,0 +1,40 @@
+import { expect } from "../support";
+
+export function tapButton(page, name) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+export async function openChat(page, displayName) {
+  await page.getByRole("tab", { name: /^Matches/ }).click();
+  await page.getByRole("button", { name: displayName }).click();
+}
+
+/** Opens the app as `member` with the WebRTC adapter in place of the loopback stand-in. */
+export function openWithWebRtc(openAs, member, options) {
+  async function beforeLoad(page) {
+    await options.beforeLoad(page);
+    await page.addInitScript(() => history.replaceState(null, "", "?transport=webrtc"));
+  }
+  return openAs(member, { ...options, beforeLoad });
+}
+
+/** Calls from the open chat on `callerPage`, and waits until both sides are connected. */
+export async function connectCall(callerPage, calleePage) {
+  await tapButton(callerPage, "Video call");
+  await tapButton(calleePage, "Accept");
+  await expect(callerPage.getByRole("timer")).toBeVisible();
+  await expect(calleePage.getByRole("timer")).toBeVisible();
+}
+
+/** Connects the callee's `page` over the loopback stand-in, with the test as the caller. */
+export async function connectLoopbackCall(page, server, pair) {
+  await expect(page.getByRole("tab", { name: /^Matches/ })).toBeVisible();
+  const reference = await pair.startCall();
+  await tapButton(page, "Accept");
+  const signals = server.collections.getSignals(reference.matchId, reference.callId);
+  await expect.poll(() => pair.readSignals(reference)).toHaveLength(1);
+  const [signal] = await pair.readSignals(reference);
+  await signals.doc(pair.caller.profileId).set(signal);
+  await expect(page.getByRole("timer")).toBeVisible();
+  return reference;
+}
