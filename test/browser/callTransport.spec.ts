@@ -33,7 +33,10 @@ function getEventTypes(page) {
 
 async function expectNewFrames(page, sideName) {
   const getFrameCount = () =>
-    page.evaluate((name) => window[name].video.getVideoPlaybackQuality().totalVideoFrames, sideName);
+    page.evaluate(
+      (name) => window[name].video.getVideoPlaybackQuality().totalVideoFrames,
+      sideName,
+    );
   const initialCount = await getFrameCount();
   await expect.poll(getFrameCount).toBeGreaterThan(initialCount + 2);
 }

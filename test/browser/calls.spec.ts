@@ -46,7 +46,9 @@ test("two members hold a WebRTC call in which each decodes the other's video", a
   });
 
   await test.step("the callee got a generic push", async () => {
-    await expect.poll(() => server.readPushes(pair.callee).map(({ text }) => text)).toContain("Incoming call");
+    await expect
+      .poll(() => server.readPushes(pair.callee).map(({ text }) => text))
+      .toContain("Incoming call");
   });
 
   await test.step("Mute silences the microphone", async () => {
