@@ -1,0 +1,103 @@
+import { addVirtualAuthenticator, openSettingsRow, pressSheetButton } from "../browser/steps/settings";
+import { requestCode, submitAgeAndTerms } from "../browser/steps/signIn";
+import { captureScreen, expect, goOffline, goOnline, test } from "../browser/support";
+import { registerPasskey } from "../support/passkeys";
+
+const ALL_SIZES = { allSizes: true };
+
+const pressButton = (page, name) => page.getByRole("button", { name }).click();
+
+async function captureWithText(page, text, name, options) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name, options);
+}
+
+test("sign-in", async ({ server, openApp }) => {
+  const page = await openApp();
+  await addVirtualAuthenticator(page);
+  await captureWithText(page, "Real photos.", "welcome", ALL_SIZES);
+
+  await page.getByLabel("Your e-mail address").fill("maya@daylit");
+  await pressButton(page, "E-mail me a code");
+  await pressButton(page, "Sign in with a passkey");
+  await captureWithText(page, "was cancelled", "welcome-errors", ALL_SIZES);
+
+  const code = await requestCode(page, server, "maya.ferreira@daylit.test");
+  const codeField = page.getByLabel("Sign-in code");
+  await codeField.fill("042");
+  await captureScreen(page, "code-entry", ALL_SIZES);
+  await codeField.fill(code === "000000" ? "000001" : "000000");
+  await captureWithText(page, "That code isn't right.", "code-entry-incorrect");
+
+  await codeField.fill(code);
+  await captureWithText(page, "When were you born?", "age-terms", ALL_SIZES);
+  await pressButton(page, "Create my account");
+  await captureWithText(page, "Enter your date of birth.", "age-terms-incomplete");
+  await submitAgeAndTerms(page, `${new Date().getFullYear() - 17}-01-01`);
+  await captureWithText(page, "You must be 18 or older.", "age-terms-underage");
+});
+
+test("settings", async ({ server, openAs }) => {
+  const page = await openAs(await server.createMember());
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await captureWithText(page, "New matches", "settings", ALL_SIZES);
+
+  for (const [row, heading, name] of [
+    ["Safety advice", "Look after yourself", "safety-advice"],
+    ["Community rules", "Be real, be kind", "community-rules"],
+    ["Privacy notice", "What we keep", "privacy-notice"],
+  ]) {
+    await pressButton(page, row);
+    await captureWithText(page, heading, name);
+    await pressButton(page, "Back");
+  }
+
+  await pressButton(page, "Sign out");
+  await captureWithText(page, "Sign out?", "sign-out");
+  await pressSheetButton(page, "Cancel");
+
+  await pressButton(page, "Delete account");
+  await captureWithText(page, "Before you go", "delete-account", ALL_SIZES);
+  await pressButton(page, "Delete my account");
+  await goOffline(page);
+  await pressSheetButton(page, "Delete for good");
+  await captureWithText(page, "We can't reach Daylit.", "delete-account-offline");
+});
+
+test("blocked people", async ({ server, openAs }) => {
+  const member = await server.createMember();
+  const page = await openAs(member);
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await goOffline(page);
+  await pressButton(page, "Blocked people");
+  await captureWithText(page, "No connection", "blocked-offline");
+  await goOnline(page);
+  await pressButton(page, "Try again");
+  await captureWithText(page, "Nobody is blocked", "blocked-empty");
+  await pressButton(page, "Back");
+
+  for (const displayName of ["Theo", "نور 🌙", "Maximiliana Wolfeschlegelsteinhausenberg"]) {
+    const { profileId } = await server.createMember({ displayName });
+    await server.callAs(member, "block", { profileId });
+  }
+  await pressButton(page, "Blocked people");
+  await captureWithText(page, "Theo", "blocked", ALL_SIZES);
+  await pressButton(page, "Unblock Theo");
+  await captureWithText(page, "Unblock Theo?", "blocked-unblock");
+});
+
+test("passkeys", async ({ server, openAs }) => {
+  const member = await server.createMember();
+  const page = await openAs(member);
+  await addVirtualAuthenticator(page);
+  await openSettingsRow(page, "Passkeys");
+  await captureWithText(page, "No passkeys yet", "passkeys-empty");
+
+  await registerPasskey(server, member);
+  await pressButton(page, "Add a passkey");
+  await captureWithText(page, "Web browser", "passkeys", ALL_SIZES);
+  await pressButton(page, "Add a passkey");
+  await captureWithText(page, "already has a passkey", "passkeys-duplicate");
+  await pressButton(page, "Remove the Web browser passkey");
+  await captureWithText(page, "Remove this passkey?", "passkeys-remove");
+});
