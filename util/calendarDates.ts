@@ -8,6 +8,12 @@ export function toCalendarDate(instant: Date): string {
   return instant.toISOString().slice(0, "YYYY-MM-DD".length);
 }
 
+/** Returns the `YYYY-MM-DD` date of `instant` in the device's time zone. */
+export function toLocalCalendarDate(instant: Date): string {
+  const utcMs = Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate());
+  return toCalendarDate(new Date(utcMs));
+}
+
 /** "14 May 1996", in every time zone. */
 export function formatCalendarDate(calendarDate: string): string {
   return toUtcNoon(calendarDate).toLocaleDateString("en-GB", {

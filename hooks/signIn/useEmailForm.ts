@@ -2,6 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useController, useForm } from "react-hook-form";
 import { getErrorMessage } from "../../constants/errorMessages";
 import { authContract } from "../../domain/contract/auth";
+import { getErrorCode } from "../../domain/errors";
+import { showErrorToast } from "../../util/toasts";
 import { useCallableMutation } from "../useCallable";
 
 /** Sends a sign-in code, then calls `onCodeSent` with the normalized address. */
@@ -14,7 +16,15 @@ export function useEmailForm(onCodeSent: (email: string) => void) {
   const sending = useCallableMutation("sendSignInCode", {
     meta: { isErrorShownInline: true },
     onSuccess: (_result, { email }) => onCodeSent(email),
-    onError: (error) => setError("email", { message: getErrorMessage(error) }),
+    onError: (error, { email }) => {
+      if (getErrorCode(error) === "too_many_codes") {
+        // The latest code can still be valid, even if someone else requested it.
+        showErrorToast(error);
+        onCodeSent(email);
+      } else {
+        setError("email", { message: getErrorMessage(error) });
+      }
+    },
   });
 
   function submitForm() {

@@ -4,6 +4,7 @@ import Button from "../../components/kit/Button";
 import Notice from "../../components/kit/Notice";
 import Screen from "../../components/kit/Screen";
 import OnboardingProgress from "../../components/onboarding/OnboardingProgress";
+import AgePreview from "../../components/signIn/AgePreview";
 import BirthDateField from "../../components/signIn/BirthDateField";
 import TermsField from "../../components/signIn/TermsField";
 import { getErrorMessage } from "../../constants/errorMessages";
@@ -12,9 +13,7 @@ import { useAgeTermsForm } from "../../hooks/signIn/useAgeTermsForm";
 import type { ScreenProps } from "../../types/navigation";
 
 export default function AgeTermsScreen({ navigation, route }: ScreenProps<"AgeTerms">) {
-  const { control, error, isSubmitting, clearError, submitForm } = useAgeTermsForm(
-    route.params.ticket,
-  );
+  const { control, error, isSubmitting, submitForm } = useAgeTermsForm(route.params.ticket);
 
   const footer = (
     <>
@@ -40,14 +39,14 @@ export default function AgeTermsScreen({ navigation, route }: ScreenProps<"AgeTe
         control={control}
         name="birthDate"
         render={({ field, fieldState }) => (
-          <BirthDateField
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={(birthDate) => {
-              field.onChange(birthDate);
-              if (error) clearError();
-            }}
-          />
+          <>
+            <BirthDateField
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+            <AgePreview birthDate={field.value} />
+          </>
         )}
       />
       <Controller

@@ -16,6 +16,22 @@ export default function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
 
   const footer = (
     <View style={styles.actions}>
+      <TextField
+        label="Your e-mail address"
+        isLabelHidden
+        placeholder="Your e-mail address"
+        icon="mail-outline"
+        background="page"
+        value={form.email}
+        error={form.errorMessage}
+        onChangeText={form.changeEmail}
+        onSubmitEditing={form.submitForm}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+      />
       <Button label="E-mail me a code" isLoading={form.isSending} onPress={form.submitForm} />
       <PasskeySignInButton />
       <View style={styles.terms}>
@@ -47,32 +63,12 @@ export default function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
           Real photos. Five Nudges a week.{"\n"}People who chose you back.
         </AppText>
       </View>
-      <View style={styles.field}>
-        <TextField
-          label="Your e-mail address"
-          isLabelHidden
-          placeholder="Your e-mail address"
-          icon="mail-outline"
-          background="page"
-          value={form.email}
-          error={form.errorMessage}
-          onChangeText={form.changeEmail}
-          onSubmitEditing={form.submitForm}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="send"
-        />
-      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   brand: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.lg },
-  // Offsets the screen's gutter, so that the field and the footer's buttons are evenly spaced.
-  field: { marginBottom: -spacing.gutter },
   actions: { gap: spacing.md },
   terms: {
     flexDirection: "row",

@@ -1,5 +1,10 @@
 import { DateTime } from "luxon";
-import { addVirtualAuthenticator, openSettingsRow, pressSheetButton, signOut } from "./steps/settings";
+import {
+  addVirtualAuthenticator,
+  openSettingsRow,
+  pressSheetButton,
+  signOut,
+} from "./steps/settings";
 import { requestCode, signUp } from "./steps/signIn";
 import { expect, goOffline, goOnline, test } from "./support";
 
@@ -8,7 +13,10 @@ const EMAIL = "new@daylit.test";
 const getDiscoverTab = (page) => page.getByRole("tab", { name: "Discover" });
 const readStorageKeys = (page) => page.evaluate(() => Object.keys(localStorage));
 
-test("Acceptance 1: someone born 17 years ago is refused and gets no account", async ({ server, openApp }) => {
+test("Acceptance 1: someone born 17 years ago is refused and gets no account", async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp();
   await signUp(page, server, EMAIL, DateTime.now().minus({ years: 17 }).toISODate());
 
@@ -17,7 +25,10 @@ test("Acceptance 1: someone born 17 years ago is refused and gets no account", a
   expect((await server.auth.listUsers()).users).toEqual([]);
 });
 
-test("sign-up stores the typed birth date and the device's time zone", async ({ server, openApp }) => {
+test("sign-up stores the typed birth date and the device's time zone", async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp({ timezoneId: "Pacific/Kiritimati" });
   await signUp(page, server, EMAIL, "1994-12-31");
 
@@ -26,7 +37,10 @@ test("sign-up stores the typed birth date and the device's time zone", async ({ 
   expect(user.data()).toMatchObject({ birthDate: "1994-12-31", timeZone: "Pacific/Kiritimati" });
 });
 
-test("a member who mistypes the code can retry, and stays signed in after a restart", async ({ server, openApp }) => {
+test("a member who mistypes the code can retry, and stays signed in after a restart", async ({
+  server,
+  openApp,
+}) => {
   const member = await server.createMember();
   const page = await openApp();
   const code = await requestCode(page, server, member.email);
@@ -40,7 +54,10 @@ test("a member who mistypes the code can retry, and stays signed in after a rest
   await expect(getDiscoverTab(page)).toBeVisible();
 });
 
-test("a passkey signs in, with a retry after a cancelled or offline attempt", async ({ server, openAs }) => {
+test("a passkey signs in, with a retry after a cancelled or offline attempt", async ({
+  server,
+  openAs,
+}) => {
   const page = await openAs(await server.createMember());
   const authenticator = await addVirtualAuthenticator(page);
   await openSettingsRow(page, "Passkeys");
@@ -91,7 +108,10 @@ test("unblocking empties the Blocked list", async ({ server, openAs }) => {
   await expect(page.getByText("Nobody is blocked")).toBeVisible();
 });
 
-test("deleting the account returns to Welcome and clears the device", async ({ server, openAs }) => {
+test("deleting the account returns to Welcome and clears the device", async ({
+  server,
+  openAs,
+}) => {
   const member = await server.createMember();
   const page = await openAs(member);
   await openSettingsRow(page, "Delete account");

@@ -44,15 +44,18 @@ describe("the age check", () => {
     ["2009-01-07", "Pacific/Auckland", "2027-01-06T11:00:00Z"],
     ["2009-01-07", "America/Los_Angeles", "2027-01-07T08:00:00Z"],
     ["2008-02-29", "UTC", "2026-03-01T00:00:00Z"],
-  ])("admits someone born on %s in %s from %s", async ([birthDate, timeZone, time], { backend }) => {
-    backend.clock.setTime(Date.parse(time) - 1);
-    const { ticket } = await verifyAddress(backend, EMAIL);
-    const createAccount = () => redeemTicket(backend, ticket, { birthDate, timeZone });
-    await expect(createAccount()).rejects.toThrow("underage");
+  ])(
+    "admits someone born on %s in %s from %s",
+    async ([birthDate, timeZone, time], { backend }) => {
+      backend.clock.setTime(Date.parse(time) - 1);
+      const { ticket } = await verifyAddress(backend, EMAIL);
+      const createAccount = () => redeemTicket(backend, ticket, { birthDate, timeZone });
+      await expect(createAccount()).rejects.toThrow("underage");
 
-    backend.clock.advanceTime(1);
-    expect(await createAccount()).toHaveProperty("token");
-  });
+      backend.clock.advanceTime(1);
+      expect(await createAccount()).toHaveProperty("token");
+    },
+  );
 
   test.for([
     { birthDate: "1997-02-29" },

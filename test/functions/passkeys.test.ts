@@ -72,7 +72,9 @@ describe("registration", () => {
     const attestation = createAuthenticator().createAttestation(options);
     const registration = backend.callAs(account, "finishPasskeyRegistration", attestation);
     await expect(registration).rejects.toThrow("too_many_passkeys");
-    await expect(backend.callAs(account, "beginPasskeyRegistration")).rejects.toThrow("too_many_passkeys");
+    await expect(backend.callAs(account, "beginPasskeyRegistration")).rejects.toThrow(
+      "too_many_passkeys",
+    );
   });
 });
 
@@ -90,14 +92,19 @@ describe("sign-in", () => {
   test("refuses a signature by another key", async ({ backend }) => {
     const { authenticator } = await createAccountWithPasskey(backend);
     const assertion = await answerChallenge(backend, createAuthenticator());
-    const attempt = finishSignIn(backend, { ...assertion, credentialId: authenticator.credentialId });
+    const attempt = finishSignIn(backend, {
+      ...assertion,
+      credentialId: authenticator.credentialId,
+    });
     await expect(attempt).rejects.toThrow("passkey_refused");
   });
 
   test("refuses a sign count that did not increase", async ({ backend }) => {
     const { authenticator } = await createAccountWithPasskey(backend);
     await signIn(backend, authenticator, { signCount: 7 });
-    await expect(signIn(backend, authenticator, { signCount: 7 })).rejects.toThrow("passkey_refused");
+    await expect(signIn(backend, authenticator, { signCount: 7 })).rejects.toThrow(
+      "passkey_refused",
+    );
   });
 });
 
@@ -120,7 +127,9 @@ describe("a challenge", () => {
     const { authenticator } = await createAccountWithPasskey(backend);
     const assertion = await answerChallenge(backend, authenticator);
     const { challenge } = await backend.callAs(null, "beginPasskeySignIn");
-    await expect(finishSignIn(backend, { ...assertion, challenge })).rejects.toThrow("passkey_refused");
+    await expect(finishSignIn(backend, { ...assertion, challenge })).rejects.toThrow(
+      "passkey_refused",
+    );
   });
 
   test("is refused to a caller at the limit", async ({ backend }) => {

@@ -136,11 +136,14 @@ describe("verifySignInCode", () => {
   test.for([
     [4, "signUpRequired"],
     [5, "code_attempts_exceeded"],
-  ])("answers the correct code after %i failures with %s", async ([count, expected], { backend }) => {
-    const code = await requestCode(backend, EMAIL);
-    await failAttempts(backend, code, count);
-    expect(await getOutcome(backend, code)).toBe(expected);
-  });
+  ])(
+    "answers the correct code after %i failures with %s",
+    async ([count, expected], { backend }) => {
+      const code = await requestCode(backend, EMAIL);
+      await failAttempts(backend, code, count);
+      expect(await getOutcome(backend, code)).toBe(expected);
+    },
+  );
 
   test("allows new attempts for a new code", async ({ backend }) => {
     await failAttempts(backend, await requestCode(backend, EMAIL), 5);

@@ -1,7 +1,10 @@
-import { addVirtualAuthenticator, openSettingsRow, pressSheetButton } from "../browser/steps/settings";
+import {
+  addVirtualAuthenticator,
+  openSettingsRow,
+  pressSheetButton,
+} from "../browser/steps/settings";
 import { requestCode, submitAgeAndTerms } from "../browser/steps/signIn";
 import { captureScreen, expect, goOffline, goOnline, test } from "../browser/support";
-import { registerPasskey } from "../support/passkeys";
 
 const ALL_SIZES = { allSizes: true };
 
@@ -93,7 +96,6 @@ test("passkeys", async ({ server, openAs }) => {
   await openSettingsRow(page, "Passkeys");
   await captureWithText(page, "No passkeys yet", "passkeys-empty");
 
-  await registerPasskey(server, member);
   await pressButton(page, "Add a passkey");
   await captureWithText(page, "Web browser", "passkeys", ALL_SIZES);
   await pressButton(page, "Add a passkey");

@@ -3,7 +3,12 @@ import { isoCBOR } from "@simplewebauthn/server/helpers";
 
 const FLAGS = { userPresent: 0x01, userVerified: 0x04, attestedCredential: 0x40 };
 const AAGUID = Buffer.alloc(16);
-const DEFAULTS = { origin: "http://localhost:8081", relyingPartyId: "localhost", isUserVerified: true, signCount: 0 };
+const DEFAULTS = {
+  origin: "http://localhost:8081",
+  relyingPartyId: "localhost",
+  isUserVerified: true,
+  signCount: 0,
+};
 
 const computeSha256 = (data) => createHash("sha256").update(data).digest();
 const encodeBytes = (bytes) => Buffer.from(bytes).toString("base64url");
@@ -31,9 +36,16 @@ export function createAuthenticator() {
   const { publicKey, privateKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
   const credentialId = randomBytes(16);
 
-  function createAttestation({ challenge }, { format = "none", statement = new Map(), ...overrides } = {}) {
+  function createAttestation(
+    { challenge },
+    { format = "none", statement = new Map(), ...overrides } = {},
+  ) {
     const options = { ...DEFAULTS, ...overrides };
-    const clientData = JSON.stringify({ type: "webauthn.create", challenge, origin: options.origin });
+    const clientData = JSON.stringify({
+      type: "webauthn.create",
+      challenge,
+      origin: options.origin,
+    });
     const authenticatorData = Buffer.concat([
       buildAuthenticatorData(options, FLAGS.attestedCredential),
       AAGUID,
@@ -41,7 +53,10 @@ export function createAuthenticator() {
       credentialId,
       encodeCoseKey(publicKey),
     ]);
-    const attestation = new Map().set("fmt", format).set("attStmt", statement).set("authData", authenticatorData);
+    const attestation = new Map()
+      .set("fmt", format)
+      .set("attStmt", statement)
+      .set("authData", authenticatorData);
     return {
       challenge,
       credentialId: encodeBytes(credentialId),
@@ -69,7 +84,11 @@ export function createAuthenticator() {
 }
 
 /** Registers a passkey for `member` and returns its authenticator. */
-export async function registerPasskey(backend, member, { authenticator = createAuthenticator(), ...overrides } = {}) {
+export async function registerPasskey(
+  backend,
+  member,
+  { authenticator = createAuthenticator(), ...overrides } = {},
+) {
   const options = await backend.callAs(member, "beginPasskeyRegistration");
   const attestation = authenticator.createAttestation(options, overrides);
   await backend.callAs(member, "finishPasskeyRegistration", attestation);

@@ -2,7 +2,10 @@ async function readCollectionTree(collection) {
   // Unlike a query, `listDocuments` includes deleted documents that still have subcollections.
   const [references, result] = await Promise.all([collection.listDocuments(), collection.get()]);
   const descendants = await Promise.all(references.map(readDocumentEntries));
-  return [...result.docs.map((snapshot) => [snapshot.ref.path, snapshot.data()]), ...descendants.flat()];
+  return [
+    ...result.docs.map((snapshot) => [snapshot.ref.path, snapshot.data()]),
+    ...descendants.flat(),
+  ];
 }
 
 async function readDocumentEntries(parent) {
@@ -15,7 +18,10 @@ async function readDocumentEntries(parent) {
  * `auth/<uid>` and `media/<path>`.
  */
 export async function readStoredData({ firestore, auth, mediaStore }) {
-  const [documents, { users }] = await Promise.all([readDocumentEntries(firestore), auth.listUsers()]);
+  const [documents, { users }] = await Promise.all([
+    readDocumentEntries(firestore),
+    auth.listUsers(),
+  ]);
   return Object.fromEntries([
     ...documents,
     ...users.map((user) => [`auth/${user.uid}`, user.toJSON()]),
