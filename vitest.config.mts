@@ -1,26 +1,27 @@
 import { defineConfig } from "vitest/config";
-import { LOOPBACK_ENVIRONMENT } from "./dev/loopbackEnvironment";
 
 export default defineConfig({
   test: {
+    setupFiles: "test/support/applyLoopbackEnvironment.ts",
+    // A collision between transactions costs about 3 s on the emulator.
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
     projects: [
       {
+        extends: true,
         test: {
           name: "unit",
           include: ["**/*.test.ts"],
-          exclude: ["test/**", "**/node_modules/**"],
-          testTimeout: 30_000,
+          exclude: ["test/**", "artifacts/**", "**/node_modules/**"],
         },
       },
       {
-        test: {
-          name: "emulator",
-          include: ["test/**/*.test.ts"],
-          env: LOOPBACK_ENVIRONMENT,
-          // A collision between transactions costs about 3 s on the emulator.
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
-        },
+        extends: true,
+        test: { name: "emulator", include: ["test/**/*.test.ts"], exclude: ["test/release/**"] },
+      },
+      {
+        extends: true,
+        test: { name: "release", include: ["test/release/*.test.ts"], hookTimeout: 600_000 },
       },
     ],
   },

@@ -9,7 +9,7 @@ interface Suite {
 }
 
 const SUITES: Record<string, Suite> = {
-  server: { command: "vitest", args: ["run"], needsBrowser: false },
+  server: { command: "vitest", args: ["run", "--project=!release"], needsBrowser: false },
   browser: { command: "playwright", args: ["test", "--project=browser"], needsBrowser: true },
   screens: { command: "playwright", args: ["test", "--project=screens"], needsBrowser: true },
   chromium: { command: "playwright", args: ["test"], needsBrowser: true },

@@ -14,10 +14,14 @@ export function writeCheckerMode(modePath: string, mode: CheckerMode): void {
 }
 
 /** Reads the mode at `modePath` on every check, so that another process can change it. */
-export function createConfigurableChecker(modePath: string): PhotoChecker {
+export function createConfigurableChecker(
+  modePath: string,
+  realChecker: PhotoChecker,
+): PhotoChecker {
   return {
-    check() {
+    check(path) {
       const mode = readCheckerMode(modePath);
+      if (mode === "real") return realChecker.check(path);
       if (mode === "unreachable") return Promise.reject(new Error("Checker mode is unreachable."));
       return Promise.resolve({ score: Number(mode) });
     },

@@ -1,5 +1,7 @@
 import { readFileSync } from "node:fs";
+import { createPhotoChecker } from "../../adapters/server/photoChecker";
 import type { Clock, ServerAdapters } from "../../functions/src/interfaces";
+import { readMedia } from "../../functions/src/photos/readMedia";
 import { APP_URL, DESK_URL } from "../addresses";
 import { createConfigurableChecker } from "./configurableChecker";
 import { createDiskMediaStore, type DiskMediaOptions } from "./diskMediaStore";
@@ -21,9 +23,11 @@ export function getDiskMediaOptions(paths: StatePaths): DiskMediaOptions {
 }
 
 export function createStandIns(paths: StatePaths): ServerAdapters {
+  const mediaStore = createDiskMediaStore(getDiskMediaOptions(paths));
+  const realChecker = createPhotoChecker((path) => readMedia(mediaStore, path));
   return {
-    photoChecker: createConfigurableChecker(paths.checkerMode),
-    mediaStore: createDiskMediaStore(getDiskMediaOptions(paths)),
+    photoChecker: createConfigurableChecker(paths.checkerMode, realChecker),
+    mediaStore,
     pushService: createRecordingPushService(paths.pushes, clock),
     mailer: createRecordingMailer(paths.mail, clock),
     clock,
