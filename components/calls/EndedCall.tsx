@@ -49,13 +49,18 @@ function NextStepButtons({ ending, matchId }: EndedCallState) {
 export default function EndedCall({ call, target, onSafetyPress }: EndedCallProps) {
   const { closeCall } = useCallController();
   const wasConnected = ["completed", "connectionLost"].includes(call.ending.reason);
+  const footer = (
+    <>
+      {target && wasConnected && (
+        <Button label="Block or report" variant="text" onPress={onSafetyPress} />
+      )}
+      <Button label="Done" variant="secondary" onPress={closeCall} />
+    </>
+  );
   return (
-    <Screen footer={<Button label="Done" variant="secondary" onPress={closeCall} />}>
+    <Screen footer={footer}>
       <EmptyState {...describeEnding(call.ending)}>
         {target?.matchId !== undefined && <NextStepButtons {...call} />}
-        {target && wasConnected && (
-          <Button label="Block or report" variant="text" onPress={onSafetyPress} />
-        )}
       </EmptyState>
     </Screen>
   );
