@@ -1,21 +1,25 @@
-import { deflateSync } from "node:zlib";
 import sharp from "sharp";
-import { type Bitmap, openBitmap, renderBitmap } from "./bitmap";
-import { insertPngChunk } from "./containers/png";
-import { readImageHeader } from "./validateImage";
+import { type Bitmap, renderBitmap } from "./bitmap";
+import { readHeifDimensions } from "./containers/heif";
 
-/** sharp takes an input profile only from a file, so the pixels pass through a tagged PNG. */
-async function convertToSrgb(bitmap: Bitmap, iccProfile: Buffer): Promise<Bitmap> {
-  const png = await openBitmap(bitmap).png({ compressionLevel: 0 }).toBuffer();
-  const payload = Buffer.concat([Buffer.from("icc\0\0"), deflateSync(iccProfile)]);
-  return renderBitmap(sharp(insertPngChunk(png, { type: "iCCP", payload }), { failOn: "error" }));
+function countPixels({ width, height }: { width: number; height: number }): number {
+  return width * height;
 }
 
-/** sharp's prebuilt binaries have no HEVC decoder. libheif applies rotation, but not colour. */
+/** Decodes with libheif, because sharp's prebuilt binaries have no HEVC decoder. */
 export async function decodeHeic(file: Buffer): Promise<Bitmap> {
   const { default: decode } = await import("heic-decode");
-  const { data, width, height } = await decode({ buffer: file });
-  const bitmap = await renderBitmap(sharp(data, { raw: { width, height, channels: 4 } }));
-  const { icc } = await readImageHeader(file);
-  return icc ? convertToSrgb(bitmap, icc) : bitmap;
+  const validatedPixelCount = countPixels(readHeifDimensions(file));
+  const images = await decode.all({ buffer: file });
+  try {
+    // heic-decode does not say which image is the primary one, the only one that was validated.
+    const [image] = images
+      .filter((candidate) => countPixels(candidate) <= validatedPixelCount)
+      .sort((left, right) => countPixels(right) - countPixels(left));
+    if (!image) throw new Error(`No image in the HEIC has at most ${validatedPixelCount} pixels`);
+    const { data, width, height } = await image.decode();
+    return await renderBitmap(sharp(data, { raw: { width, height, channels: 4 } }));
+  } finally {
+    images.dispose();
+  }
 }

@@ -3,6 +3,7 @@ import sharp from "sharp";
 import { DaylitError } from "../../../domain/errors";
 import { type Bitmap, renderBitmap } from "./bitmap";
 import { decodeHeic } from "./decodeHeic";
+import { convertHeifColors } from "./heifColor";
 import { detectImageFormat, toBuffer } from "./imageFormat";
 
 // Each upload is a different image, so the libvips operation cache would only hold memory.
@@ -14,11 +15,17 @@ sharp.cache(false);
  */
 let latestDecode: { digest: string; bitmap: Promise<Bitmap> } | undefined;
 
+function decodeWithSharp(file: Buffer): Promise<Bitmap> {
+  // Some phones write JPEGs that decode completely but with a warning.
+  return renderBitmap(sharp(file, { failOn: "error", autoOrient: true }));
+}
+
 async function decodeFile(file: Buffer): Promise<Bitmap> {
+  const format = detectImageFormat(file);
   try {
-    if (detectImageFormat(file) === "heic") return await decodeHeic(file);
-    // Some phones write JPEGs that decode completely but with a warning.
-    return await renderBitmap(sharp(file, { failOn: "error", autoOrient: true }));
+    const bitmap = await (format === "heic" ? decodeHeic(file) : decodeWithSharp(file));
+    const isHeif = format === "heic" || format === "avif";
+    return isHeif ? await convertHeifColors(bitmap, file, format) : bitmap;
   } catch (error) {
     throw new DaylitError("photo_damaged", { cause: error });
   }

@@ -1,5 +1,20 @@
 declare module "heic-decode" {
-  export default function decode(input: {
-    buffer: Uint8Array;
-  }): Promise<{ width: number; height: number; data: Uint8ClampedArray }>;
+  interface DecodedImage {
+    width: number;
+    height: number;
+    /** RGBA pixels, rotated and mirrored as the file specifies. */
+    data: Uint8ClampedArray;
+  }
+
+  interface ImageHandle {
+    width: number;
+    height: number;
+    decode(): Promise<DecodedImage>;
+  }
+
+  const decode: {
+    (input: { buffer: Uint8Array }): Promise<DecodedImage>;
+    all(input: { buffer: Uint8Array }): Promise<ImageHandle[] & { dispose(): void }>;
+  };
+  export default decode;
 }

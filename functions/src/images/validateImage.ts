@@ -1,4 +1,4 @@
-import sharp, { type Metadata } from "sharp";
+import sharp from "sharp";
 import { DaylitError } from "../../../domain/errors";
 import {
   MAX_PHOTO_BYTES,
@@ -6,6 +6,7 @@ import {
   MIN_PHOTO_SIDE_PIXELS,
 } from "../../../domain/limits";
 import { parseBoxes } from "./containers/boxes";
+import { readHeifDimensions } from "./containers/heif";
 import { parseJpeg } from "./containers/jpeg";
 import { parsePng } from "./containers/png";
 import { detectImageFormat, type ImageFormat, toBuffer } from "./imageFormat";
@@ -20,6 +21,10 @@ export interface ValidImage {
 const SEQUENCE_BRANDS = ["avis", "msf1", "hevc", "hevx"];
 const WEBP_ANIMATION_FLAG = 0x02;
 const WEBP_FLAGS_OFFSET = 20;
+
+function isLoopingGif(file: Buffer): boolean {
+  return file.toString("latin1", 0, 3) === "GIF" && file.includes("NETSCAPE2.0");
+}
 
 /** Walks the container without decoding. */
 function inspectContainer(file: Buffer, format: ImageFormat) {
@@ -48,10 +53,11 @@ function inspectContainer(file: Buffer, format: ImageFormat) {
   }
 }
 
-/** Reads dimensions and metadata blocks without decoding pixels. Throws `photo_damaged`. */
-export async function readImageHeader(file: Buffer): Promise<Metadata> {
+async function readDimensions(file: Buffer, format: ImageFormat) {
   try {
-    return await sharp(file, { limitInputPixels: false, failOn: "error" }).metadata();
+    // sharp refuses the header of some HEIC files that decode, such as those with stripped EXIF.
+    if (format === "heic") return readHeifDimensions(file);
+    return (await sharp(file, { limitInputPixels: false, failOn: "error" }).metadata()).autoOrient;
   } catch (error) {
     throw new DaylitError("photo_damaged", { cause: error });
   }
@@ -63,13 +69,13 @@ export async function validateImage(bytes: Uint8Array): Promise<ValidImage> {
   if (bytes.length > MAX_PHOTO_BYTES) throw new DaylitError("photo_too_large");
   const file = toBuffer(bytes);
   const format = detectImageFormat(file);
-  if (!format) throw new DaylitError("photo_unsupported");
+  if (!format) throw new DaylitError(isLoopingGif(file) ? "photo_animated" : "photo_unsupported");
 
   const { isAnimated, isTruncated } = inspectContainer(file, format);
   if (isAnimated) throw new DaylitError("photo_animated");
   if (isTruncated) throw new DaylitError("photo_damaged");
 
-  const { width, height } = (await readImageHeader(file)).autoOrient;
+  const { width, height } = await readDimensions(file, format);
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) throw new DaylitError("photo_too_many_pixels");
   if (Math.min(width, height) < MIN_PHOTO_SIDE_PIXELS) throw new DaylitError("photo_too_small");
   return { format, width, height };

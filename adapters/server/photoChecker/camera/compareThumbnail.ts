@@ -1,74 +1,54 @@
 import sharp, { type Sharp } from "sharp";
 import { type Bitmap, openBitmap, renderBitmap } from "../../../../functions/src/images/bitmap";
+import { detectImageFormat } from "../../../../functions/src/images/imageFormat";
+import { measureGridDifference, sampleLuminanceGrid } from "./luminanceGrid";
 
-const GRID_SIZE = 32;
-const BLOCK_SIZE = 4;
 const PREVIEW_SIDE_PIXELS = 256;
-/** In standard deviations of luminance, for the block that differs most. */
-const MAX_BLOCK_DIFFERENCE = 0.6;
-/** Keeps sensor noise in a nearly flat picture from being amplified into a difference. */
-const MIN_LUMINANCE_DEVIATION = 16;
+const MAX_THUMBNAIL_PIXELS = 2048 * 2048;
+/** In standard deviations of luminance. Unrelated pictures differ by about 2. */
+const MAX_DIFFERENCE = 0.6;
 
-/** Samples luminance on a grid, normalized because thumbnails get their own tone curve. */
-async function sampleLuminance(image: Sharp): Promise<number[]> {
-  const grid = image.resize(GRID_SIZE, GRID_SIZE, { fit: "fill" }).greyscale();
-  const samples = [...(await grid.raw().toBuffer())];
-  const mean = computeMean(samples);
-  const deviation = Math.sqrt(computeMean(samples.map((sample) => (sample - mean) ** 2)));
-  return samples.map((sample) => (sample - mean) / Math.max(deviation, MIN_LUMINANCE_DEVIATION));
-}
-
-function computeMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
-/** Compares block by block, so that a replaced face is not averaged away by its background. */
-function computeMaxBlockDifference(left: number[], right: number[]): number {
-  const blocksPerRow = GRID_SIZE / BLOCK_SIZE;
-  const blockSums = new Map<number, number>();
-  left.forEach((sample, index) => {
-    const blockRow = Math.floor(index / GRID_SIZE / BLOCK_SIZE);
-    const blockColumn = Math.floor((index % GRID_SIZE) / BLOCK_SIZE);
-    const blockIndex = blockRow * blocksPerRow + blockColumn;
-    const difference = Math.abs(sample - (right[index] ?? 0));
-    blockSums.set(blockIndex, (blockSums.get(blockIndex) ?? 0) + difference);
-  });
-  return Math.max(...blockSums.values()) / BLOCK_SIZE ** 2;
-}
-
-/** Opens the largest centred region of `source` that has the aspect ratio of `target`. */
-function cropToAspectRatio(source: Bitmap, target: Bitmap): Sharp {
+/**
+ * Opens the largest region of `source` that has the aspect ratio of `target`.
+ * `anchor` is 0 for the top or left edge, 0.5 for the centre and 1 for the opposite edge.
+ */
+function cropToAspectRatio(source: Bitmap, target: Bitmap, anchor: number): Sharp {
   const scale = Math.min(source.width / target.width, source.height / target.height);
   const width = Math.max(1, Math.round(target.width * scale));
   const height = Math.max(1, Math.round(target.height * scale));
-  const left = Math.floor((source.width - width) / 2);
-  const top = Math.floor((source.height - height) / 2);
+  const left = Math.floor((source.width - width) * anchor);
+  const top = Math.floor((source.height - height) * anchor);
   return openBitmap(source).extract({ left, top, width, height });
 }
 
 export async function measureDifference(picture: Bitmap, thumbnail: Bitmap): Promise<number> {
   const preview = await renderBitmap(openBitmap(picture), PREVIEW_SIDE_PIXELS);
-  // A camera stretches, letterboxes or crops the picture to fit its fixed thumbnail size.
-  const alignments: [Sharp, Sharp][] = [
-    [openBitmap(preview), openBitmap(thumbnail)],
-    [openBitmap(preview), cropToAspectRatio(thumbnail, preview)],
-    [cropToAspectRatio(preview, thumbnail), openBitmap(thumbnail)],
+  // A camera stretches, crops or letterboxes the picture to fit its fixed thumbnail size.
+  const alignments = [
+    { left: openBitmap(preview), right: openBitmap(thumbnail) },
+    { left: cropToAspectRatio(preview, thumbnail, 0.5), right: openBitmap(thumbnail) },
+    ...[0, 0.5, 1].map((anchor) => ({
+      left: openBitmap(preview),
+      right: cropToAspectRatio(thumbnail, preview, anchor),
+    })),
   ];
-  const differences = alignments.map(async ([left, right]) =>
-    computeMaxBlockDifference(await sampleLuminance(left), await sampleLuminance(right)),
+  const differences = alignments.map(async ({ left, right }) =>
+    measureGridDifference(await sampleLuminanceGrid(left), await sampleLuminanceGrid(right)),
   );
   return Math.min(...(await Promise.all(differences)));
 }
 
 /** Returns null if `file` does not decode. */
 export async function decodeThumbnail(file: Buffer, orientation: number): Promise<Bitmap | null> {
+  // sharp would also render formats that uploads may not have, such as SVG.
+  if (detectImageFormat(file) !== "jpeg") return null;
   try {
     // A thumbnail has no orientation tag of its own: it takes the picture's.
-    const tagged = await sharp(file, { failOn: "error", limitInputPixels: 2048 * 2048 })
+    const tagged = await sharp(file, { failOn: "error", limitInputPixels: MAX_THUMBNAIL_PIXELS })
       .withMetadata({ orientation })
       .tiff({ compression: "none" })
       .toBuffer();
-    return await renderBitmap(sharp(tagged, { autoOrient: true }));
+    return await renderBitmap(sharp(tagged, { autoOrient: true }), PREVIEW_SIDE_PIXELS);
   } catch {
     return null;
   }
@@ -81,7 +61,5 @@ export async function matchesThumbnail(
   orientation: number,
 ): Promise<boolean> {
   const thumbnail = await decodeThumbnail(file, orientation);
-  return (
-    thumbnail !== null && (await measureDifference(picture, thumbnail)) <= MAX_BLOCK_DIFFERENCE
-  );
+  return thumbnail !== null && (await measureDifference(picture, thumbnail)) <= MAX_DIFFERENCE;
 }

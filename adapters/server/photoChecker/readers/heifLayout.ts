@@ -2,7 +2,7 @@ import {
   parseMetaBoxes,
   parsePropertyBoxes,
   parseReferenceBoxes,
-} from "../../../../functions/src/images/containers/boxes";
+} from "../../../../functions/src/images/containers/heif";
 
 /** What a HEIC's writer chose. Copying metadata onto a file changes none of it. */
 export interface HeifLayout {

@@ -2,9 +2,8 @@ import ExifReader, { type ExpandedTags } from "exifreader";
 import { z } from "zod";
 import { JPEG_MARKERS, parseJpeg } from "../../../../functions/src/images/containers/jpeg";
 import type { ImageFormat } from "../../../../functions/src/images/imageFormat";
-import { readImageHeader } from "../../../../functions/src/images/validateImage";
 import { readSamsungTrailer } from "./samsungTrailer";
-import { readXmpValues } from "./xmp";
+import { readXmp, readXmpValues } from "./xmp";
 
 /** EXIF's description of the capture. A missing text field is an empty string. */
 export interface CameraDetails {
@@ -38,7 +37,6 @@ export interface PhotoMetadata {
 
 const MAX_DECOMPRESSED_BYTES = 8 * 1024 * 1024;
 const MAKER_NOTE_HEADER_LENGTH = 16;
-const XMP_TOOL_PROPERTIES = ["CreatorTool", "softwareAgent", "Software"];
 const XMP_COMMENT_PROPERTIES = ["Credit", "description", "UserComment"];
 
 async function loadTags(file: Buffer): Promise<ExpandedTags | null> {
@@ -83,6 +81,14 @@ function getCameraDetails({ exif = {}, Thumbnail }: ExpandedTags): CameraDetails
   };
 }
 
+function readXmpToolNames(xmp: string): string[] {
+  // A catalogue program that only adds keywords also enters itself in the edit history.
+  const changes = readXmpValues(xmp, "changed");
+  const isMetadataOnly = changes.length > 0 && changes.every((change) => change === "/metadata");
+  const properties = ["CreatorTool", "Software", ...(isMetadataOnly ? [] : ["softwareAgent"])];
+  return properties.flatMap((property) => readXmpValues(xmp, property));
+}
+
 function readJpegComments(file: Buffer): string[] {
   return parseJpeg(file)
     .segments.filter((segment) => segment.marker === JPEG_MARKERS.comment)
@@ -90,16 +96,14 @@ function readJpegComments(file: Buffer): string[] {
 }
 
 export async function readMetadata(file: Buffer, format: ImageFormat): Promise<PhotoMetadata> {
-  const [tags, header] = await Promise.all([loadTags(file), readImageHeader(file)]);
+  const [tags, xmp] = await Promise.all([loadTags(file), readXmp(file, format)]);
   const { exif = {}, iptc = {}, pngText = {} } = tags ?? {};
-  // XMP comes from sharp, because ExifReader misses it in compressed PNG chunks.
-  const xmp = header.xmp?.toString() ?? "";
   return {
     isReadable: tags !== null,
     camera: getCameraDetails(tags ?? {}),
     toolNames: [
       ...[exif.Software, iptc["Originating Program"], pngText.Software].map(getText),
-      ...XMP_TOOL_PROPERTIES.flatMap((property) => readXmpValues(xmp, property)),
+      ...readXmpToolNames(xmp),
     ],
     comments: [
       getRawText(exif.UserComment).replace(/^(ASCII|UNICODE)/, ""),

@@ -24,7 +24,7 @@ function isEncodedByCamera({ file, format, metadata }: Photo): boolean {
 export async function checkCameraOriginal(photo: Photo): Promise<Finding[]> {
   const { camera, isReadable } = photo.metadata;
   if (!isReadable) return [{ code: "metadata_unreadable", detail: "camera details" }];
-  if (!camera.make || !camera.model || !camera.capturedAt) return [{ code: "no_camera_details" }];
+  if (!camera.make || !camera.model) return [{ code: "no_camera_details" }];
 
   const cameraName = camera.model.startsWith(camera.make)
     ? camera.model

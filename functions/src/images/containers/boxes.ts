@@ -10,7 +10,6 @@ export interface Box {
 
 const SIZE_TO_END = 0;
 const SIZE_IN_64_BITS = 1;
-const VERSION_AND_FLAGS_LENGTH = 4;
 
 /** Lists the boxes in `bytes`, and stops at the first bytes that are not a box header. */
 export function parseBoxes(bytes: Buffer): Box[] {
@@ -31,22 +30,4 @@ export function parseBoxes(bytes: Buffer): Box[] {
     offset += size;
   }
   return boxes;
-}
-
-function parseChildren(boxes: Box[], parentType: string, headerLength = 0): Box[] {
-  const parent = boxes.find((box) => box.type === parentType);
-  return parent ? parseBoxes(parent.payload.subarray(headerLength)) : [];
-}
-
-/** Returns the children of the top-level `meta` box, which describe the file's images. */
-export function parseMetaBoxes(file: Buffer): Box[] {
-  return parseChildren(parseBoxes(file), "meta", VERSION_AND_FLAGS_LENGTH);
-}
-
-export function parseReferenceBoxes(metaBoxes: Box[]): Box[] {
-  return parseChildren(metaBoxes, "iref", VERSION_AND_FLAGS_LENGTH);
-}
-
-export function parsePropertyBoxes(metaBoxes: Box[]): Box[] {
-  return parseChildren(parseChildren(metaBoxes, "iprp"), "ipco");
 }
