@@ -7,6 +7,7 @@ import type { Services } from "../context/ServicesContext";
 import { createBackend } from "../networking/backend";
 import { API_KEY, AUTH_URL, FUNCTIONS_URL, LOOPBACK_HOST, PORTS, PROJECT_ID } from "./addresses";
 import { localPushService } from "./device/localPushService";
+import { selectCallTransport } from "./device/selectCallTransport";
 
 const backend = createBackend({ projectId: PROJECT_ID, apiKey: API_KEY }, FUNCTIONS_URL);
 connectAuthEmulator(backend.auth, AUTH_URL, { disableWarnings: true });
@@ -15,7 +16,7 @@ connectFirestoreEmulator(backend.firestore, LOOPBACK_HOST, PORTS.firestore);
 const services: Services = {
   backend,
   pushService: localPushService,
-  callTransport: {},
+  callTransport: selectCallTransport(),
   supportEmail: "support@daylit.test",
 };
 
