@@ -81,7 +81,7 @@ export interface LoggedDecision {
   details: DecisionDetails;
   /** Null if the account was deleted. */
   moderatorEmail: string | null;
-  /** Null if the account was deleted. */
+  /** Null if the account was deleted, and empty until Profile Setup is saved. */
   subjectName: string | null;
   decidedAtMs: number;
 }

@@ -10,7 +10,7 @@ export default function AppealSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet
       title="Look up an appeal"
-      description="Find the cases behind a member's sanction, also after they deleted their account."
+      description="Find the cases behind a member's sanction, even if they have deleted their account."
       onClose={onClose}
     >
       <TextField
@@ -25,11 +25,11 @@ export default function AppealSheet({ onClose }: { onClose: () => void }) {
         onChangeText={search.changeEmail}
         onSubmitEditing={search.submitForm}
       />
+      <Button label="Search" isLoading={search.isSearching} onPress={search.submitForm} />
       {search.results?.length === 0 && <Notice>Nothing is in force for that address.</Notice>}
       {search.results?.map((report) => (
         <CaseLink key={report.id} report={report} onOpen={onClose} />
       ))}
-      <Button label="Search" isLoading={search.isSearching} onPress={search.submitForm} />
     </Sheet>
   );
 }

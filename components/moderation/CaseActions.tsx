@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import type { ReportCase } from "../../domain/moderation";
+import { getRequiredSubmissionCount } from "../../domain/reports";
 import { useDecisionForm, type CaseAction } from "../../hooks/moderation/useDecisionForm";
 import { showToast } from "../../util/toasts";
 import Button from "../kit/Button";
@@ -23,8 +24,8 @@ export default function CaseActions({ reportCase, onSelectSubmission }: CaseActi
     if (navigation.isFocused()) navigation.goBack();
   });
   const isOpen = reportCase.action === null;
-  // One decision closes every submission, so it is offered only after the last one.
-  const hasNextSubmission = submission.index < submissionCount - 1;
+  // One decision closes every submission, so the moderator pages through them first.
+  const hasNextSubmission = submission.index + 1 < getRequiredSubmissionCount(submissionCount);
 
   function closeSheet() {
     form.clearError();

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { REASON_LABELS } from "../../constants/reportLabels";
 import type { ReportOutcome } from "../../domain/moderation";
 import { formatDate } from "../../util/formatting";
+import Icon from "../kit/Icon";
 import ListRow from "../kit/ListRow";
 import OutcomeTag from "./OutcomeTag";
 
@@ -22,7 +23,12 @@ export default function CaseLink({ report, onOpen }: CaseLinkProps) {
     <ListRow
       label={REASON_LABELS[report.reason].name}
       description={formatDate(report.createdAtMs)}
-      accessory={<OutcomeTag {...report} />}
+      accessory={
+        <>
+          <OutcomeTag {...report} />
+          <Icon name="chevron-forward" size={18} color="muted" />
+        </>
+      }
       onPress={openCase}
     />
   );

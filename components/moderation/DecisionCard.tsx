@@ -39,13 +39,15 @@ export default function DecisionCard({ decision, onOpenCase }: DecisionCardProps
   const isAdverse = "reason" in details;
   const content = (
     <>
-      <AppText variant="bodyBold">{subjectName ?? DELETED_USER_NAME}</AppText>
+      <AppText variant="bodyBold">
+        {subjectName === "" ? "New member" : (subjectName ?? DELETED_USER_NAME)}
+      </AppText>
       <AppText variant="label" color={isAdverse ? "danger" : "success"}>
         {describeDecision(details)}
       </AppText>
       {"note" in details && <AppText variant="help">{details.note}</AppText>}
       <AppText variant="counter" color="muted">
-        {moderatorEmail ?? "A former moderator"} · {formatDateTime(decidedAtMs)}
+        {formatDateTime(decidedAtMs)} · {moderatorEmail ?? "a former moderator"}
       </AppText>
     </>
   );

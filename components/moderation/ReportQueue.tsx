@@ -20,9 +20,7 @@ export default function ReportQueue() {
     <View style={styles.header}>
       <AppText variant="help" color="muted" style={styles.summary}>
         {formatQueueCount(counts.openCount)} open
-        {counts.underageCount > 0
-          ? ` · ${formatQueueCount(counts.underageCount)} underage first, then the oldest`
-          : " · oldest first"}
+        {counts.underageCount > 0 && ` · ${formatQueueCount(counts.underageCount)} underage`}
       </AppText>
       <IconButton
         icon="refresh"

@@ -39,7 +39,7 @@ export const sanctionSearchSchema = authContract.sendSignInCode.input;
 
 const { reason, dayCount } = decisionFormSchema.shape;
 const caseNoteSchema = z.object({ reportId: idSchema, note: decisionNoteSchema });
-// `submissionCount` is what the moderator saw, so that a later submission is never closed unread.
+// `submissionCount` is what the moderator saw, so that the server can detect a later submission.
 const reviewSchema = caseNoteSchema.extend({ submissionCount: z.int().min(1) });
 
 export const moderationContract = {

@@ -32,16 +32,17 @@ export default function AccountNoticeScreen({ navigation }: ScreenProps<"Account
 
   return (
     <Screen footer={footer}>
-      <EmptyState {...summary} />
-      {reason && (
-        <Notice
-          tone="waiting"
-          icon={REASON_LABELS[reason].icon}
-          title={reason === "other" ? undefined : `${REASON_LABELS[reason].name}.`}
-        >
-          {REASON_LABELS[reason].rule}
-        </Notice>
-      )}
+      <EmptyState {...summary}>
+        {reason && (
+          <Notice
+            tone="waiting"
+            icon={REASON_LABELS[reason].icon}
+            title={reason === "other" ? undefined : `${REASON_LABELS[reason].name}.`}
+          >
+            {REASON_LABELS[reason].rule}
+          </Notice>
+        )}
+      </EmptyState>
       <View style={styles.rows}>
         <ContactRow label="Appeal or ask a question" />
         <ListRow

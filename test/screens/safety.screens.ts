@@ -6,6 +6,7 @@ import { clickButton, createMatchedPair, openReportFromChat } from "../browser/s
 import { decideCase, fileReport, insertThread, sanctionMember } from "../support/moderation";
 
 const ALL_SIZES = { allSizes: true };
+const MODERATOR = { role: "moderator", email: "rui@daylit.test" };
 const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen 🌻🌻";
 
 async function captureWithText(page, text, name, options = {}) {
@@ -97,7 +98,7 @@ test("notices", async ({ server, openAs }) => {
 });
 
 test("console queue", async ({ server, openAs }) => {
-  const moderator = await server.createModerator();
+  const moderator = await server.createAccount(MODERATOR);
   const pendingRoutes = [];
   const page = await openAs(moderator, {
     beforeLoad: (newPage) =>
@@ -109,8 +110,12 @@ test("console queue", async ({ server, openAs }) => {
   await clickButton(page, "Try again");
   await captureWithText(page, "No open reports", "queue-empty");
 
+  await clickButton(page, "More");
+  await clickButton(page, "Recent decisions");
+  await captureWithText(page, "No decisions yet", "decisions-empty");
+
   await createQueue(server, moderator);
-  await clickButton(page, "Check again");
+  await clickButton(page, "Back");
   await captureWithText(page, "Waiting 5 hours", "queue", ALL_SIZES);
   await clickButton(page, "More");
   await captureWithText(page, "Set up a dating profile", "console-menu");
@@ -119,7 +124,7 @@ test("console queue", async ({ server, openAs }) => {
 });
 
 test("console case", async ({ server, openAs }) => {
-  const moderator = await server.createAccount({ role: "moderator", email: "rui@daylit.test" });
+  const moderator = await server.createAccount(MODERATOR);
   await createQueue(server, moderator);
   const page = await openAs(moderator);
   await clickButton(page, /Maximiliana/);
@@ -133,6 +138,11 @@ test("console case", async ({ server, openAs }) => {
 
   await clickButton(page, /Theo/);
   await captureWithText(page, "Attached messages", "case", ALL_SIZES);
+  await page.getByRole("link", { name: "Take down" }).first().click();
+  await page.getByRole("radio", { name: "Someone else's photo" }).click();
+  await captureScreen(page, "safety-case-take-down");
+  await clickButton(page, /^Take down/);
+  await expect(page.getByText("Removed", { exact: true })).toBeVisible();
   await page.getByRole("button", { name: /Dismissed/ }).scrollIntoViewIfNeeded();
   await captureWithText(page, "Their record", "case-records");
   await clickButton(page, "Take action");

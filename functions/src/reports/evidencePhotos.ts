@@ -12,7 +12,7 @@ const RETRY_PAGE_SIZE = 30;
 /** `evidencePhotos/{photoId}`. A photo's bytes never change, so all reports share one copy. */
 interface EvidencePhotoDocument {
   id: string;
-  /** "lost": the owner deleted the photo before a failed copy could be retried. */
+  /** "lost": the photo was removed before a failed copy could be retried. */
   state: "pending" | "copied" | "lost";
 }
 
@@ -68,7 +68,7 @@ export async function retryEvidencePhotos(dependencies: Dependencies): Promise<v
   await Promise.all(
     pending.docs.map(async ({ id, ref, updateTime }) => {
       const source = await dependencies.collections.photos.doc(id).get();
-      if (source.exists) await copyEvidencePhoto(dependencies, id);
+      if (source.data()?.status === "approved") await copyEvidencePhoto(dependencies, id);
       else await ref.update({ state: "lost" }, { lastUpdateTime: updateTime });
     }),
   );

@@ -148,6 +148,19 @@ describe("decideReport", () => {
     await expect(decision).rejects.toThrow("case_changed");
     expect(await readReport(backend, reportId)).toMatchObject({ state: "open" });
   });
+
+  test("cannot be postponed indefinitely by repeat reports", async ({
+    backend,
+    reporter,
+    reported,
+    moderator,
+  }) => {
+    for (let index = 0; index < 5; index++) await fileReport(backend, reporter, reported);
+    const reportId = await fileReport(backend, reporter, reported);
+    await decideCase(backend, moderator, reportId, { action: "dismiss", submissionCount: 5 });
+
+    expect(await readReport(backend, reportId)).toMatchObject({ state: "dismissed" });
+  });
 });
 
 describe.for(["reporter", "reported member"])("a moderator who is the %s", (party) => {

@@ -14,3 +14,8 @@ export async function switchToHookups(backend, member) {
   const { activeProfileId } = await backend.readUser(member);
   return { ...member, mode: "hookups", profileId: activeProfileId };
 }
+
+export function renameProfile(backend, member, displayName) {
+  const details = { ...member.details, displayName };
+  return backend.callAs(member, "saveProfile", { profileId: member.profileId, details });
+}

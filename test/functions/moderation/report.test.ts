@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, vi } from "vitest";
-import { MINUTE_MS } from "../../../domain/time";
-import { retryEvidencePhotos } from "../../../functions/src/reports/evidencePhotos";
+import {
+  getEvidencePhotos,
+  retryEvidencePhotos,
+} from "../../../functions/src/reports/evidencePhotos";
 import {
   decideCase,
   fileReport,
@@ -10,16 +12,11 @@ import {
   readReports,
   sanctionMember,
 } from "../../support/moderation";
-import { switchToHookups, test } from "./fixtures";
+import { renameProfile, switchToHookups, test } from "./fixtures";
 
 async function readSubmission(backend, moderator, reportId, submissionIndex = 0) {
   const input = { reportId, submissionIndex };
   return (await backend.callAs(moderator, "getReportCase", input)).submission;
-}
-
-function renameProfile(backend, member, displayName) {
-  const details = { ...member.details, displayName };
-  return backend.callAs(member, "saveProfile", { profileId: member.profileId, details });
 }
 
 async function removeFirstPhoto(backend, member) {
@@ -177,6 +174,16 @@ describe("evidence", () => {
     expect((await readSubmission(backend, moderator, reportId)).photos).toHaveLength(1);
   });
 
+  test("is not retried once the photo is removed", async ({ backend, reporter, reported }) => {
+    vi.spyOn(backend.mediaStore, "put").mockRejectedValueOnce(new Error("Media store unreachable"));
+    await fileReport(backend, reporter, reported);
+    await removeFirstPhoto(backend, reported);
+    await retryEvidencePhotos(backend.dependencies);
+
+    const { docs } = await getEvidencePhotos(backend).get();
+    expect(docs.map((snapshot) => snapshot.data().state)).toEqual(["lost"]);
+  });
+
   test("copies a photo once for any number of reports", async ({ backend, reporter, reported }) => {
     await fileReport(backend, reporter, reported);
     const putSpy = vi.spyOn(backend.mediaStore, "put");
@@ -214,36 +221,5 @@ describe("previewReport", () => {
   test("refuses a member who is not in the match", async ({ backend, matchId }) => {
     const preview = backend.callAs(await backend.createMember(), "previewReport", { matchId });
     await expect(preview).rejects.toThrow("match_unavailable");
-  });
-});
-
-describe("listPastMatches", () => {
-  const MATCH_LOSSES = {
-    "mode switch": ({ backend, reported }) => switchToHookups(backend, reported),
-    unmatch: ({ backend, reported, matchId }) => backend.callAs(reported, "unmatch", { matchId }),
-    block: ({ backend, reported, reporter }) =>
-      backend.callAs(reported, "block", { profileId: reporter.profileId }),
-    hold: ({ backend, reporter, reported }) =>
-      fileReport(backend, reporter, reported, { reason: "underage" }),
-    ban: ({ backend, reported }) => sanctionMember(backend, reported, { action: "ban" }),
-  };
-
-  test.for(Object.keys(MATCH_LOSSES))(
-    "returns only the name and time of the match after: %s",
-    async (cause, { backend, reporter, reported, matchId }) => {
-      const matchedAtMs = backend.clock.now();
-      backend.clock.advanceTime(MINUTE_MS);
-      await renameProfile(backend, reported, "Renamed");
-      await MATCH_LOSSES[cause]({ backend, reporter, reported, matchId });
-
-      expect(await backend.callAs(reporter, "listPastMatches")).toEqual([
-        { profileId: reported.profileId, displayName: "Theo", matchedAtMs },
-      ]);
-    },
-  );
-
-  test("omits an active match", async ({ backend, reporter, reported }) => {
-    await backend.createMatch(reporter, reported);
-    expect(await backend.callAs(reporter, "listPastMatches")).toEqual([]);
   });
 });
