@@ -1,17 +1,12 @@
-import { Vibration } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import { CALL_RING_SECONDS } from "../../domain/limits";
+import { SECOND_MS } from "../../domain/time";
 
-const VIBRATION_PATTERN_MS = [0, 800, 1200];
-/** The library's own vibration does not repeat on iOS. A value that is no array disables it. */
-const NO_VIBRATION = 0;
+/** Spans the whole ring, because the library does not repeat a pattern on iOS. */
+const VIBRATION_PATTERN_MS = [0, ...Array<number>(CALL_RING_SECONDS).fill(SECOND_MS)];
 
 /** Plays the phone's ringtone and vibrates. Returns the function that stops both. */
 export function startRingtone(): () => void {
-  InCallManager.startRingtone("_DEFAULT_", NO_VIBRATION, "default", CALL_RING_SECONDS);
-  Vibration.vibrate(VIBRATION_PATTERN_MS, true);
-  return () => {
-    InCallManager.stopRingtone();
-    Vibration.cancel();
-  };
+  InCallManager.startRingtone("_DEFAULT_", VIBRATION_PATTERN_MS, "default", CALL_RING_SECONDS);
+  return () => InCallManager.stopRingtone();
 }
