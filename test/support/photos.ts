@@ -3,6 +3,7 @@ import sharp from "sharp";
 import { PHOTO_SIZES } from "../../domain/photos";
 import { checkPhoto } from "../../functions/src/photos/checkPhoto";
 import { getCopyPath } from "../../functions/src/photos/photoPaths";
+import { preparePhotoUpdate } from "../../functions/src/photos/preparePhotoUpdate";
 import { uploadPhoto } from "../../functions/src/photos/uploadPhoto";
 
 const GRID_SIZE = 8;
@@ -35,6 +36,18 @@ export async function uploadCheckedPhoto(backend, member, { bytes, ...result }) 
 
 export async function readPhoto(backend, photoId) {
   return (await backend.collections.photos.doc(photoId).get()).data();
+}
+
+/** Applies each entry of `fieldsByPosition` to the photo of `member` at that position. */
+export async function setPhotoFields(backend, member, fieldsByPosition) {
+  const { photos } = await backend.readProfile(member);
+  for (const [position, fields] of fieldsByPosition.entries()) {
+    const photo = { ...(await readPhoto(backend, photos[position].id)), ...fields };
+    await backend.firestore.runTransaction(async (transaction) => {
+      const updatePhoto = await preparePhotoUpdate(backend.dependencies, transaction, photo);
+      updatePhoto();
+    });
+  }
 }
 
 export function listStoredPaths(backend) {
