@@ -1,8 +1,8 @@
 import { createEmailAddress } from "../support/members";
 import { nudgeFromDiscover, openTab } from "./steps/discover";
-import { completeOnboarding, createPhotoFile, declinePrompts } from "./steps/onboarding";
+import { completeOnboarding, declinePrompts } from "./steps/onboarding";
 import { signUp } from "./steps/signIn";
-import { expect, test } from "./support";
+import { drawPictures, expect, test } from "./support";
 
 const MAYA = { displayName: "Maya", bio: "Reads quickly.", gender: "Woman", interestedIn: "Men" };
 const THEO = { displayName: "Theo", bio: "Bakes bread.", gender: "Man", interestedIn: "Women" };
@@ -15,7 +15,7 @@ test("two people sign up, pass the photo check, Nudge and get one match", async 
   async function joinAs(profile) {
     const page = await openApp({ permissions: ["geolocation"] });
     await signUp(page, server, createEmailAddress());
-    await completeOnboarding(page, profile, await createPhotoFile(profile.displayName));
+    await completeOnboarding(page, profile, await drawPictures(profile.displayName));
     await declinePrompts(page);
     return page;
   }

@@ -1,6 +1,7 @@
 import { getCards, openTab } from "./steps/discover";
-import { addPhoto, createPhotoFile, fillProfile } from "./steps/onboarding";
-import { expect, test } from "./support";
+import { fillProfile } from "./steps/onboarding";
+import { choosePhotos } from "./steps/photos";
+import { drawPictures, expect, test } from "./support";
 
 test("Acceptance 7: Hookups never sees the Relationship profile, and a second switch is refused", async ({
   server,
@@ -17,7 +18,7 @@ test("Acceptance 7: Hookups never sees the Relationship profile, and a second sw
   await page.getByLabel("Type SWITCH to confirm").fill("SWITCH");
   await page.getByRole("button", { name: "Switch to Hookups" }).click();
 
-  await addPhoto(page, await createPhotoFile("Inês"));
+  await choosePhotos(page, await drawPictures("Inês"));
   await fillProfile(page, { displayName: "Em", bio: "", gender: "Woman", interestedIn: "Men" });
   await expect(page.getByText("Approved", { exact: true })).toBeVisible();
   await page.getByRole("button", { name: "Continue" }).click();

@@ -1,5 +1,6 @@
-import { addPhoto, createPhotoFile, fillProfile } from "../browser/steps/onboarding";
-import { captureScreen, expect, test } from "../browser/support";
+import { fillProfile } from "../browser/steps/onboarding";
+import { choosePhotos } from "../browser/steps/photos";
+import { captureScreen, drawPictures, expect, test } from "../browser/support";
 
 test("onboarding", async ({ server, openAs }) => {
   const page = await openAs(await server.createAccount(), { permissions: [] });
@@ -11,7 +12,7 @@ test("onboarding", async ({ server, openAs }) => {
 
   server.setChecker(0.5);
   await page.getByRole("button", { name: "Continue" }).click();
-  await addPhoto(page, await createPhotoFile("Maya"));
+  await choosePhotos(page, await drawPictures("Maya"));
   await expect(page.getByText("Checking", { exact: true })).toBeVisible();
   await captureScreen(page, "profile-setup", { allSizes: true });
   await page.getByRole("button", { name: "Continue" }).click();

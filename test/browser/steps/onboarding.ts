@@ -1,23 +1,9 @@
-import sharp from "sharp";
-import { drawPictures, expect } from "../support";
-
-/** Returns a drawn portrait of `name` as a JPEG for the file chooser. */
-export async function createPhotoFile(name) {
-  const [picture] = await drawPictures(name);
-  const buffer = await sharp(picture).jpeg().toBuffer();
-  return { name: "IMG_0001.jpg", mimeType: "image/jpeg", buffer };
-}
+import { expect } from "../support";
+import { choosePhotos } from "./photos";
 
 export async function chooseMode(page, modeName) {
   await page.getByRole("radio", { name: modeName }).click();
   await page.getByRole("button", { name: "Continue" }).click();
-}
-
-export async function addPhoto(page, file) {
-  await page.getByRole("button", { name: "Add a photo" }).click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose from library" }).click();
-  await (await fileChooser).setFiles(file);
 }
 
 export async function fillProfile(page, { displayName, bio, gender, interestedIn }) {
@@ -28,9 +14,9 @@ export async function fillProfile(page, { displayName, bio, gender, interestedIn
 }
 
 /** From Mode Choice, completes onboarding. The context needs the geolocation permission. */
-export async function completeOnboarding(page, profile, photoFile) {
+export async function completeOnboarding(page, profile, pictures) {
   await chooseMode(page, "Relationship");
-  await addPhoto(page, photoFile);
+  await choosePhotos(page, pictures);
   await fillProfile(page, profile);
   await expect(page.getByText("Approved", { exact: true })).toBeVisible();
   await page.getByRole("button", { name: "Continue" }).click();
