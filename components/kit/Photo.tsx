@@ -2,7 +2,7 @@ import { Image, type ImageProps } from "expo-image";
 import { colors } from "../../constants/theme";
 import { useReducedMotion } from "../../hooks/useReducedMotion";
 
-interface PhotoProps extends Pick<ImageProps, "style" | "contentFit"> {
+interface PhotoProps extends Pick<ImageProps, "style" | "contentFit" | "onLoad" | "onError"> {
   url: string;
   /** Omit it if the text beside the photo already names the person. */
   label?: string;
@@ -10,7 +10,7 @@ interface PhotoProps extends Pick<ImageProps, "style" | "contentFit"> {
 
 const FADE_MS = 200;
 
-export default function Photo({ url, label = "", contentFit = "cover", style }: PhotoProps) {
+export default function Photo({ url, label = "", style, ...imageProps }: PhotoProps) {
   const isMotionReduced = useReducedMotion();
   return (
     <Image
@@ -20,7 +20,7 @@ export default function Photo({ url, label = "", contentFit = "cover", style }: 
       source={{ uri: url, cacheKey: url.split("?")[0] }}
       // Other members' photos are never written to the phone's disk.
       cachePolicy="memory"
-      contentFit={contentFit}
+      {...imageProps}
       transition={isMotionReduced ? 0 : FADE_MS}
       style={[{ backgroundColor: colors.field }, style]}
     />
