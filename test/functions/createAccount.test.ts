@@ -1,6 +1,7 @@
 import { describe, expect, vi } from "vitest";
 import { TICKET_TTL_MS } from "../../functions/src/auth/signUpTickets";
 import { test } from "../support/backendTest";
+import { deleteAccount } from "../support/deletion";
 import { getTokenUserId, redeemTicket, signUp, verifyAddress } from "../support/signIn";
 import { findPathsContaining, readStoredData } from "../support/storedData";
 
@@ -80,7 +81,7 @@ describe("a ticket", () => {
   test("works once, even if its account is deleted", async ({ backend }) => {
     const { ticket } = await verifyAddress(backend, EMAIL);
     const userId = getTokenUserId(await redeemTicket(backend, ticket));
-    await backend.callAs({ userId }, "deleteAccount", { isConfirmed: true });
+    await deleteAccount(backend, { userId });
     await expect(redeemTicket(backend, ticket)).rejects.toThrow("ticket_expired");
   });
 
