@@ -4,7 +4,7 @@ import { filterDrawable } from "./exclusions";
 import type { PoolProfile } from "./poolEntry";
 import { buildPoolQuery, type KeyRange } from "./poolQuery";
 
-const FIRST_PAGE_SIZE = 18;
+export const FIRST_PAGE_SIZE = 18;
 /** The profile, a Nudge or pass, and a separation. */
 const MAX_READS_PER_PROFILE = 3;
 
