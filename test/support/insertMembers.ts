@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { GENDERS } from "../../domain/genders";
 import { buildUser } from "../../functions/src/accounts/buildUser";
 import { getTimestamp } from "../../functions/src/dependencies";
-import { getAnswerId, getPasses } from "../../functions/src/nudges/nudgeDocuments";
+import { getAnswerId, getAnswers } from "../../functions/src/nudges/nudgeDocuments";
 import { buildEmptyProfile } from "../../functions/src/profiles/buildEmptyProfile";
 import { writeProfile } from "../../functions/src/profiles/writeProfile";
 
@@ -75,7 +75,8 @@ export function insertEligibleMembers(backend, count, overrides = {}) {
 /** Stores passes by `member` on `targets`, as if made on earlier days. */
 export function insertPasses(backend, member, targets) {
   return commitInChunks(backend, targets, (writes, target) => {
-    writes.set(getPasses(backend).doc(getAnswerId(member.profileId, target.profileId)), {
+    writes.set(getAnswers(backend).doc(getAnswerId(member.profileId, target.profileId)), {
+      kind: "pass",
       fromProfileId: member.profileId,
       toProfileId: target.profileId,
       band: "5 km",

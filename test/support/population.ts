@@ -6,17 +6,17 @@ const KM_PER_DEGREE = 111.19;
 const CURRENT_YEAR = 2027;
 
 export const LONDON = { lat: 51.51, lng: -0.13 };
+const MANCHESTER = { lat: 53.48, lng: -2.24 };
+const BIRMINGHAM = { lat: 52.48, lng: -1.9 };
+const GLASGOW = { lat: 55.86, lng: -4.25 };
+const BRISTOL = { lat: 51.45, lng: -2.59 };
 
 const CITY_WEIGHTS = [
-  [LONDON, 30],
-  [{ lat: 40.71, lng: -74.01 }, 20],
-  [{ lat: 48.86, lng: 2.35 }, 15],
-  [{ lat: 52.52, lng: 13.4 }, 10],
-  [{ lat: -33.87, lng: 151.21 }, 8],
-  [{ lat: 53.48, lng: -2.24 }, 7],
-  [{ lat: 38.72, lng: -9.14 }, 6],
-  [{ lat: 41.15, lng: -8.61 }, 3],
-  [{ lat: 64.15, lng: -21.94 }, 1],
+  [LONDON, 52],
+  [MANCHESTER, 17],
+  [BIRMINGHAM, 17],
+  [GLASGOW, 9],
+  [BRISTOL, 5],
 ];
 
 /** Standard deviations in km: the inner city, the suburbs and the countryside. */

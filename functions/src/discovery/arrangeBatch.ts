@@ -1,8 +1,7 @@
-import { getDistanceBand } from "../../../domain/bands";
 import { BATCH_SIZE } from "../../../domain/limits";
 import type { ServerSettings } from "../interfaces";
 import { findEntry, getDailySeed, type BatchDocument, type BatchEntry } from "./batchDocument";
-import { getDistanceKm, type MatchableProfile } from "./eligibility";
+import { getBandBetween, type MatchableProfile } from "./eligibility";
 import type { PoolProfile } from "./poolEntry";
 import { advanceCursor } from "./searchPool";
 import { shuffleBySeed } from "./seededRandom";
@@ -10,7 +9,7 @@ import { shuffleBySeed } from "./seededRandom";
 function buildEntry(viewer: MatchableProfile, candidate: MatchableProfile): BatchEntry {
   return {
     profileId: candidate.id,
-    band: getDistanceBand(getDistanceKm(viewer, candidate)),
+    band: getBandBetween(viewer, candidate),
     isAnswered: false,
     isPrioritized: false,
   };

@@ -1,4 +1,5 @@
 import { distanceBetween } from "geofire-common";
+import { getDistanceBand, type DistanceBand } from "../../../domain/bands";
 import type { Coordinates } from "../../../domain/coordinates";
 import type { ProfileDocument } from "../../../domain/documents/profile";
 import type { Gender } from "../../../domain/genders";
@@ -20,11 +21,15 @@ export function isVisible(profile: ProfileDocument | undefined): profile is Matc
 }
 
 /** Returns the great-circle distance between the rounded positions of two profiles. */
-export function getDistanceKm(
+function getDistanceKm(
   { position: from }: MatchableProfile,
   { position: to }: MatchableProfile,
 ): number {
   return distanceBetween([from.lat, from.lng], [to.lat, to.lng]);
+}
+
+export function getBandBetween(profile: MatchableProfile, other: MatchableProfile): DistanceBand {
+  return getDistanceBand(getDistanceKm(profile, other));
 }
 
 /** Returns the age that preferences are compared with. An `ageMax` of 99 includes anyone older. */

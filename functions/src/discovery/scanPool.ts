@@ -4,89 +4,89 @@ import { filterDrawable } from "./exclusions";
 import type { PoolProfile } from "./poolEntry";
 import { buildPoolQuery, type KeyRange } from "./poolQuery";
 
+/** Leaves a batch after the usual losses: the corners of the distance box, and answered people. */
 export const FIRST_PAGE_SIZE = 18;
-/** The profile, a Nudge or pass, and a separation. */
+/** The profile, an answer and a separation. */
 const MAX_READS_PER_PROFILE = 3;
 
-interface ScanRequest {
-  ranges: KeyRange[];
-  /** How many of `ranges` the first round trip queries in parallel. */
-  parallelRangeCount: number;
+export interface ScanRequest {
+  viewer: MatchableProfile;
   skippedProfileIds: string[];
   targetCount: number;
   readLimit: number;
 }
 
-interface ScanResult {
-  /** In key order. */
+interface Page {
   profiles: PoolProfile[];
   remainingRanges: KeyRange[];
 }
 
-/** Joins `pages`, one for each of the first `ranges`, up to the first page that is full. */
-function joinPages(ranges: KeyRange[], pages: PoolProfile[][], pageSize: number): ScanResult {
-  for (const [index, range] of ranges.entries()) {
-    const lastProfile = pages[index]?.[pageSize - 1];
-    if (!lastProfile) continue;
-    return {
-      profiles: pages.slice(0, index + 1).flat(),
-      remainingRanges: [
-        { ...range, after: lastProfile.pool[range.field] },
-        ...ranges.slice(index + 1),
-      ],
-    };
-  }
-  return { profiles: pages.flat(), remainingRanges: ranges.slice(pages.length) };
-}
-
-async function readNextPage(
+/**
+ * Queries one of `ranges` for each of `limits` in parallel, and joins the results up to the first
+ * range that has more, so that the page has no gap.
+ */
+async function readPage(
   dependencies: Dependencies,
   viewer: MatchableProfile,
   ranges: KeyRange[],
-  { rangeCount, pageSize }: { rangeCount: number; pageSize: number },
-): Promise<ScanResult> {
-  const pages = await Promise.all(
-    ranges.slice(0, rangeCount).map(async (range) => {
-      const result = await buildPoolQuery(dependencies, viewer, range).limit(pageSize).get();
-      return result.docs.map((snapshot) => snapshot.data());
+  limits: number[],
+): Promise<Page> {
+  const results = await Promise.all(
+    ranges.map(async (range, index) => {
+      const limit = limits[index];
+      if (!limit) return { profiles: [], remainder: range };
+      const result = await buildPoolQuery(dependencies, viewer, range).limit(limit).get();
+      const profiles = result.docs.map((snapshot) => snapshot.data());
+      const profileAtLimit = profiles[limit - 1];
+      const remainder = profileAtLimit && { ...range, after: profileAtLimit.pool[range.field] };
+      return { profiles, remainder };
     }),
   );
-  return joinPages(ranges, pages, pageSize);
+
+  const profiles: PoolProfile[] = [];
+  for (const [index, result] of results.entries()) {
+    profiles.push(...result.profiles);
+    if (result.remainder) {
+      return { profiles, remainingRanges: [result.remainder, ...ranges.slice(index + 1)] };
+    }
+  }
+  return { profiles, remainingRanges: [] };
 }
 
 /**
- * Reads `ranges` in pages of doubling size and returns the profiles that `viewer` can be shown.
- * Stops after the page that reaches `targetCount`, or before it can exceed `readLimit`.
+ * Reads `ranges` in pages of doubling size and returns, in key order, the candidates that `viewer`
+ * can be shown. Stops after the page that reaches `targetCount`, or before it can exceed
+ * `readLimit`. The first round trip also reads `prefetchFraction` of a page from the second range.
  */
 export async function scanPool(
   dependencies: Dependencies,
-  viewer: MatchableProfile,
-  { ranges, parallelRangeCount, skippedProfileIds, targetCount, readLimit }: ScanRequest,
-): Promise<ScanResult> {
+  { viewer, skippedProfileIds, targetCount, readLimit }: ScanRequest,
+  ranges: KeyRange[],
+  prefetchFraction = 0,
+) {
   const nowMs = dependencies.clock.now();
-  const profiles: PoolProfile[] = [];
+  const candidates: PoolProfile[] = [];
   // A profile that is written during the scan gets a later `changeKey` and can be read twice.
   const seenIds = new Set(skippedProfileIds);
   let remainingRanges = ranges;
-  let remainingProfileCount = Math.floor(readLimit / MAX_READS_PER_PROFILE);
-  let rangeCount = parallelRangeCount;
+  let scannedCount = 0;
   let pageSize = FIRST_PAGE_SIZE;
+  let prefetchSize = Math.ceil(prefetchFraction * pageSize);
+  let profileBudget = Math.floor(readLimit / MAX_READS_PER_PROFILE) - prefetchSize;
 
-  while (profiles.length < targetCount && remainingRanges.length > 0 && pageSize > 0) {
-    const page = await readNextPage(dependencies, viewer, remainingRanges, {
-      rangeCount,
-      pageSize,
-    });
+  while (candidates.length < targetCount && remainingRanges.length > 0 && pageSize > 0) {
+    const page = await readPage(dependencies, viewer, remainingRanges, [pageSize, prefetchSize]);
     const eligible = page.profiles.filter(
       (profile) => !seenIds.has(profile.id) && meetsMutualPreferences(viewer, profile, nowMs),
     );
     for (const profile of eligible) seenIds.add(profile.id);
-    profiles.push(...(await filterDrawable(dependencies, viewer, eligible)));
+    candidates.push(...(await filterDrawable(dependencies, viewer, eligible)));
 
     remainingRanges = page.remainingRanges;
-    remainingProfileCount -= rangeCount * pageSize;
-    rangeCount = 1;
-    pageSize = Math.min(2 * pageSize, remainingProfileCount);
+    scannedCount += page.profiles.length;
+    profileBudget -= pageSize;
+    pageSize = Math.min(2 * pageSize, profileBudget);
+    prefetchSize = 0;
   }
-  return { profiles, remainingRanges };
+  return { candidates, remainingRanges, scannedCount };
 }

@@ -5,13 +5,12 @@ import { computeKeyedHash } from "../keyedHash";
 import type { BatchDocument, DrawCursor, PoolSearch } from "./batchDocument";
 import type { MatchableProfile } from "./eligibility";
 import { getEpochMinute, type PoolProfile } from "./poolEntry";
-import type { KeyRange } from "./poolQuery";
-import { scanPool } from "./scanPool";
+import { scanPool, type ScanRequest } from "./scanPool";
 
 /** A `changeKey` is computed before its transaction commits, which can take 270 seconds. */
 const COMMIT_DELAY_MINUTES = 5;
-/** A cursor within this many strides of the last draw key is likely to wrap around. */
-const WRAP_STRIDE_COUNT = 3;
+/** A safety factor: a page is assumed to cover this many times the previous draw's stride. */
+const STRIDES_PER_PAGE = 3;
 
 export interface PoolResult {
   /** In draw order. There can be more than the batch has room for. */
@@ -59,6 +58,28 @@ function resolveSearch(
   };
 }
 
+/** Estimates the fraction of the first page that lies beyond the wrap from draw key 1 to 0. */
+function estimateWrappedFraction({ drawKey, stride }: DrawCursor): number {
+  const pageSpan = Math.min(1, STRIDES_PER_PAGE * stride);
+  return Math.max(0, drawKey + pageSpan - 1) / pageSpan;
+}
+
+async function searchChanges(
+  dependencies: Dependencies,
+  request: ScanRequest,
+  search: PoolSearch,
+): Promise<PoolResult> {
+  const committedKey = getCommittedChangeKey(dependencies);
+  const { candidates, remainingRanges, scannedCount } = await scanPool(dependencies, request, [
+    { field: "changeKey", after: search.changeKey, until: Infinity },
+  ]);
+  // Leaving the search as it is saves a write.
+  if (scannedCount === 0) return { candidates, search, hasMore: false };
+
+  const changeKey = remainingRanges[0]?.after ?? committedKey;
+  return { candidates, search: { ...search, changeKey }, hasMore: remainingRanges.length > 0 };
+}
+
 /**
  * Finds candidates for the free slots of `batch`. The search makes one cycle through the draw
  * keys from the cursor. If the batch is still short, later visits read only changed profiles.
@@ -73,25 +94,16 @@ export async function searchPool(
   if (targetCount <= 0) return { candidates: [], search: batch.search, hasMore: false };
 
   const search = resolveSearch(dependencies, viewer, batch);
-  const isCycleComplete = search.drawRanges.length === 0;
-  const changeRange: KeyRange = { field: "changeKey", after: search.changeKey, until: Infinity };
-  const isWrapLikely = batch.cursor.drawKey + WRAP_STRIDE_COUNT * batch.cursor.stride >= 1;
-  const committedKey = getCommittedChangeKey(dependencies);
-  const { profiles, remainingRanges } = await scanPool(dependencies, viewer, {
-    ranges: isCycleComplete ? [changeRange] : search.drawRanges,
-    parallelRangeCount: isWrapLikely ? 2 : 1,
-    skippedProfileIds: [viewer.id, ...batch.entries.map((entry) => entry.profileId)],
-    targetCount,
-    readLimit,
-  });
+  const skippedProfileIds = [viewer.id, ...batch.entries.map((entry) => entry.profileId)];
+  const request = { viewer, skippedProfileIds, targetCount, readLimit };
+  if (search.drawRanges.length === 0) return searchChanges(dependencies, request, search);
 
-  const progress = isCycleComplete
-    ? { changeKey: remainingRanges[0]?.after ?? committedKey }
-    : { drawRanges: remainingRanges };
+  const wrappedFraction = estimateWrappedFraction(batch.cursor);
+  const scan = await scanPool(dependencies, request, search.drawRanges, wrappedFraction);
   return {
-    candidates: profiles,
-    search: { ...search, ...progress },
-    hasMore: remainingRanges.length > 0,
+    candidates: scan.candidates,
+    search: { ...search, drawRanges: scan.remainingRanges },
+    hasMore: scan.remainingRanges.length > 0,
   };
 }
 

@@ -1,22 +1,10 @@
-import type { Query } from "firebase-admin/firestore";
 import { getOtherProfileId } from "../../../domain/documents/match";
 import type { UserDocument } from "../../../domain/documents/user";
+import { deleteQueryResults } from "../accounts/deleteQueryResults";
 import { getBlocks, getSeparations } from "../blocks/blockDocuments";
 import type { Dependencies } from "../dependencies";
 import { getBatches } from "../discovery/batchDocument";
-import { getNudges, getPasses } from "../nudges/nudgeDocuments";
-
-const DELETE_PAGE_SIZE = 400;
-
-async function deleteQueryResults({ firestore }: Dependencies, query: Query): Promise<void> {
-  for (;;) {
-    const page = await query.select().limit(DELETE_PAGE_SIZE).get();
-    if (page.empty) return;
-    const writes = firestore.batch();
-    for (const snapshot of page.docs) writes.delete(snapshot.ref);
-    await writes.commit();
-  }
-}
+import { getNudges, getAnswers } from "../nudges/nudgeDocuments";
 
 async function deleteMatches({ firestore, collections }: Dependencies, profileId: string) {
   const result = await collections.matches.where("profileIds", "array-contains", profileId).get();
@@ -47,11 +35,11 @@ export async function deleteMatchingData(
     ...profileIds.flatMap((profileId) => [
       getNudges(dependencies).where("fromProfileId", "==", profileId),
       getNudges(dependencies).where("toProfileId", "==", profileId),
-      getPasses(dependencies).where("fromProfileId", "==", profileId),
-      getPasses(dependencies).where("toProfileId", "==", profileId),
+      getAnswers(dependencies).where("fromProfileId", "==", profileId),
+      getAnswers(dependencies).where("toProfileId", "==", profileId),
     ]),
   ];
-  for (const query of queries) await deleteQueryResults(dependencies, query);
+  for (const query of queries) await deleteQueryResults(query);
   for (const profileId of profileIds) {
     await deleteMatches(dependencies, profileId);
     await getBatches(dependencies).doc(profileId).delete();

@@ -9,7 +9,7 @@ import { buildCard } from "../profiles/buildCard";
 import type { Handler } from "../serverModule";
 import { readDocuments } from "../transactions";
 import { evaluateNudges, MAX_NUDGERS_PER_DAY } from "./evaluateNudges";
-import { getAnswerId, getNudges, getPasses, type NudgeDocument } from "./nudgeDocuments";
+import { getAnswerId, getNudges, getAnswers, type NudgeDocument } from "./nudgeDocuments";
 
 // With `MAX_NUDGERS_PER_DAY`, these keep a call below 1,000 reads.
 const MAX_EVALUATIONS_PER_CALL = 200;
@@ -52,7 +52,7 @@ async function listAnsweredNudges(
     collections.matches.doc(getMatchId(profileId, senderId)),
   );
   const passReferences = listSenderIds("passed").map((senderId) =>
-    getPasses(dependencies).doc(getAnswerId(profileId, senderId)),
+    getAnswers(dependencies).doc(getAnswerId(profileId, senderId)),
   );
   const [senders, matches, passes] = await Promise.all([
     readDocuments(firestore, senderReferences),

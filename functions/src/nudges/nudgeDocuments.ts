@@ -19,16 +19,20 @@ export interface NudgeDocument {
   createdAt: Timestamp;
 }
 
-/** `passes/{fromProfileId}_{toProfileId}`. No client can read it. */
-export interface PassDocument {
+/**
+ * `answers/{fromProfileId}_{toProfileId}`: a pass, or the sender's record of a Nudge. They share a
+ * collection, so that the draw needs one lookup for each candidate. No client can read it.
+ */
+export interface AnswerDocument {
+  kind: "pass" | "nudge";
   fromProfileId: string;
   toProfileId: string;
-  /** The band on the card. Nudges Received shows it, so that the list cannot track a person. */
+  /** Nudges Received shows this fixed band, so that the list cannot track a person. */
   band: DistanceBand;
   createdAt: Timestamp;
 }
 
-/** Returns the id of a Nudge or a pass, which makes each unique for an ordered pair of profiles. */
+/** Returns the id of a Nudge or an answer, which makes each unique for an ordered pair. */
 export function getAnswerId(fromProfileId: string, toProfileId: string): string {
   return `${fromProfileId}_${toProfileId}`;
 }
@@ -37,6 +41,6 @@ export function getNudges({ firestore }: Dependencies) {
   return getCollection<NudgeDocument>(firestore, "nudges");
 }
 
-export function getPasses({ firestore }: Dependencies) {
-  return getCollection<PassDocument>(firestore, "passes");
+export function getAnswers({ firestore }: Dependencies) {
+  return getCollection<AnswerDocument>(firestore, "answers");
 }

@@ -1,12 +1,11 @@
 import { Timestamp, type Transaction } from "firebase-admin/firestore";
-import { getDistanceBand } from "../../../domain/bands";
 import { DaylitError } from "../../../domain/errors";
 import { getSeparationId, getSeparations } from "../blocks/blockDocuments";
 import { getTimestamp, type Dependencies } from "../dependencies";
 import { getBatches, markAnswered, type BatchDocument } from "../discovery/batchDocument";
-import { getDistanceKm, isVisible, type MatchableProfile } from "../discovery/eligibility";
+import { getBandBetween, isVisible, type MatchableProfile } from "../discovery/eligibility";
 import { buildMatch } from "../matches/buildMatch";
-import { getAnswerId, getNudges, getPasses, type NudgeDocument } from "./nudgeDocuments";
+import { getAnswerId, getNudges, getAnswers, type NudgeDocument } from "./nudgeDocuments";
 
 type NewNudge = Pick<NudgeDocument, "fromProfileId" | "toProfileId" | "weekKey">;
 
@@ -52,7 +51,7 @@ function createMatch(
     profileBId: sender.id,
     displayNames: { [sender.id]: sender.displayName, [recipient.id]: recipient.displayName },
     mode: sender.mode,
-    band: getDistanceBand(getDistanceKm(sender, recipient)),
+    band: getBandBetween(sender, recipient),
     createdAt: getTimestamp(clock),
   });
   transaction.create(collections.matches.doc(match.id), match);
@@ -71,25 +70,33 @@ export async function recordNudge(
   senderBatch: BatchDocument | undefined,
 ): Promise<string | null> {
   const nudges = getNudges(dependencies);
+  const id = getAnswerId(newNudge.fromProfileId, newNudge.toProfileId);
   const reverseId = getAnswerId(newNudge.toProfileId, newNudge.fromProfileId);
-  const [reverseNudge, reversePass] = await Promise.all([
+  const [{ sender, recipient }, reverseNudge, reverseAnswer] = await Promise.all([
+    lockPair(dependencies, transaction, newNudge),
     transaction.get(nudges.doc(reverseId)),
-    transaction.get(getPasses(dependencies).doc(reverseId)),
+    transaction.get(getAnswers(dependencies).doc(reverseId)),
   ]);
-  const { sender, recipient } = await lockPair(dependencies, transaction, newNudge);
 
-  const state = getInitialState(reverseNudge.data(), reversePass.exists);
+  const state = getInitialState(reverseNudge.data(), reverseAnswer.data()?.kind === "pass");
   let completedMatchId = null;
   if (state === "matched") {
     completedMatchId = createMatch(dependencies, transaction, sender, recipient);
     transaction.update(reverseNudge.ref, { state });
   }
-  transaction.create(nudges.doc(getAnswerId(sender.id, recipient.id)), {
+  transaction.create(nudges.doc(id), {
     ...newNudge,
     mode: sender.mode,
     state,
     completedMatchId,
     evaluatedUntil: Timestamp.fromMillis(0),
+    createdAt: getTimestamp(dependencies.clock),
+  });
+  transaction.create(getAnswers(dependencies).doc(id), {
+    kind: "nudge",
+    fromProfileId: sender.id,
+    toProfileId: recipient.id,
+    band: getBandBetween(sender, recipient),
     createdAt: getTimestamp(dependencies.clock),
   });
   if (senderBatch) {
