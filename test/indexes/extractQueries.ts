@@ -8,8 +8,11 @@ function getCalleeName({ expression }) {
   return ts.isPropertyAccessExpression(expression) ? expression.name.text : expression.text;
 }
 
-function isMethodCall(call) {
-  return ts.isPropertyAccessExpression(call.expression);
+/** True for the last clause of an Admin SDK chain such as `.where(…).orderBy(…)`. */
+function isLastChainedClause({ expression, parent }) {
+  const isContinued =
+    ts.isPropertyAccessExpression(parent) && CLAUSE_NAMES.includes(parent.name.text);
+  return ts.isPropertyAccessExpression(expression) && !isContinued;
 }
 
 /** Returns each concatenation of one alternative from every element of `alternativesList`. */
@@ -44,9 +47,8 @@ function evaluateCall(sources, call) {
   if (name === "query") {
     return combineAlternatives(call.arguments.map((node) => evaluateExpression(sources, node)));
   }
-  const receiver = isMethodCall(call) ? call.expression.expression : call.expression;
   const clause = CLAUSE_NAMES.includes(name) ? evaluateClause(sources, call) : [[]];
-  return combineAlternatives([evaluateExpression(sources, receiver), clause]);
+  return combineAlternatives([evaluateExpression(sources, call.expression), clause]);
 }
 
 /** Returns the initializer of `name` in `createCollections`. */
@@ -103,7 +105,7 @@ export function extractQueries(directories) {
   const clauseCalls = calls.filter((call) => CLAUSE_NAMES.includes(getCalleeName(call)));
   const clientCalls = calls.filter((call) => getCalleeName(call) === "query");
 
-  const queries = [...clauseCalls.filter(isMethodCall), ...clientCalls].flatMap((call) =>
+  const queries = [...clauseCalls.filter(isLastChainedClause), ...clientCalls].flatMap((call) =>
     evaluateCall(sources, call).map((parts) => ({
       ...parts.find((part) => part.collectionGroup),
       location: formatLocation(call),
