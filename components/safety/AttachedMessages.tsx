@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../constants/theme";
 import type { AttachedMessage } from "../../domain/reports";
+import { formatCallSummary } from "../../util/chat/labels";
 import { formatDate, formatTime } from "../../util/formatting";
 import AppText from "../kit/AppText";
 
@@ -35,7 +36,9 @@ export default function AttachedMessages({
                 {formatTime(sentAtMs)}
               </AppText>
             </View>
-            <AppText color={call ? "muted" : "text"}>{call ? "Video call" : body}</AppText>
+            <AppText color={call ? "muted" : "text"}>
+              {call ? formatCallSummary(call, true) : body}
+            </AppText>
           </View>
         </View>
       ))}

@@ -30,7 +30,7 @@ export default function ReportSent({ target, canBlock }: ReportSentProps) {
     <Screen title="Report sent" footer={footer}>
       <EmptyState
         icon="shield-checkmark-outline"
-        title="Thank you for telling us"
+        title="Thank you"
         description="A person on our team will review your report. We never say who sent it."
       />
       <Notice icon="call-outline">

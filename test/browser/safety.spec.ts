@@ -1,4 +1,5 @@
 import { setRole } from "../../functions/src/moderation/setRole";
+import { createMatchedPair } from "../support/messages";
 import {
   decideCase,
   fileReport,
@@ -7,7 +8,7 @@ import {
   sanctionMember,
 } from "../support/moderation";
 import { expect, goOffline, goOnline, test } from "./support";
-import { clickButton, createMatchedPair, openReportFromChat } from "./support/safety";
+import { clickButton, openReportFromChat } from "./support/safety";
 
 test("Acceptance 12: a submitted report is listed as open with its attached messages", async ({
   server,

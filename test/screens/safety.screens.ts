@@ -2,7 +2,8 @@ import { Timestamp } from "firebase-admin/firestore";
 import { HOUR_MS } from "../../domain/time";
 import { getReports } from "../../functions/src/reports/reportDocuments";
 import { captureScreen, drawPictures, expect, goOffline, goOnline, test } from "../browser/support";
-import { clickButton, createMatchedPair, openReportFromChat } from "../browser/support/safety";
+import { clickButton, openReportFromChat } from "../browser/support/safety";
+import { createMatchedPair } from "../support/messages";
 import { decideCase, fileReport, insertThread, sanctionMember } from "../support/moderation";
 
 const ALL_SIZES = { allSizes: true };
@@ -15,17 +16,19 @@ async function captureWithText(page, text, name, options = {}) {
 }
 
 async function createConversation(server) {
-  const pair = await createMatchedPair(server, {
+  const maya = await server.createMember({ displayName: "Maya" });
+  const theo = await server.createMember({
+    displayName: "Theo",
     bio: "Baker by day, investor by night. Ask me about sourdough.",
     pictures: await drawPictures("Theo", 3),
   });
-  await insertThread(server, pair.matchId, [
-    [pair.maya, "Sourdough or rye?"],
-    [pair.theo, "Rye. Listen, my card is blocked and rent is due. Could you send me €200?"],
-    [pair.maya, "We matched yesterday. No."],
-    [pair.theo, "€100 then? I'll pay back double 🙏"],
+  await insertThread(server, await server.createMatch(maya, theo), [
+    [maya, "Sourdough or rye?"],
+    [theo, "Rye. Listen, my card is blocked and rent is due. Could you send me €200?"],
+    [maya, "We matched yesterday. No."],
+    [theo, "€100 then? I'll pay back double 🙏"],
   ]);
-  return pair;
+  return { maya, theo };
 }
 
 async function createQueue(server, moderator) {

@@ -3,6 +3,7 @@ import { Timestamp } from "firebase-admin/firestore";
 import { MINUTE_MS } from "../../domain/time";
 import { buildReport } from "../../functions/src/reports/buildReport";
 import { getReports } from "../../functions/src/reports/reportDocuments";
+import { insertMessage } from "./messages";
 
 export async function readReports(backend) {
   return (await getReports(backend).get()).docs.map((snapshot) => snapshot.data());
@@ -39,19 +40,10 @@ export async function sanctionMember(backend, member, decision) {
 
 /** Stores `entries` of `[sender, body]` as messages one minute apart that end before now. */
 export async function insertThread(backend, matchId, entries) {
-  const writes = backend.firestore.batch();
-  entries.forEach(([sender, body], index) => {
-    const clientId = randomUUID();
-    writes.set(backend.collections.getMessages(matchId).doc(clientId), {
-      clientId,
-      matchId,
-      senderProfileId: sender.profileId,
-      body,
-      sentAt: Timestamp.fromMillis(backend.clock.now() - (entries.length - index) * MINUTE_MS),
-      readAt: null,
-    });
-  });
-  await writes.commit();
+  for (const [index, [sender, body]] of entries.entries()) {
+    const ageMs = (entries.length - index) * MINUTE_MS;
+    await insertMessage(backend, matchId, sender, { body, ageMs });
+  }
 }
 
 /** Stores `reportCount` open cases with one timestamp and random parties. Returns their ids. */

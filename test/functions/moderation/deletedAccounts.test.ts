@@ -1,7 +1,5 @@
 import { describe, expect } from "vitest";
-import { findSignInCode } from "../../../dev/server/recordingMailer";
 import { DAY_MS } from "../../../domain/time";
-import { getAddressReference } from "../../../functions/src/auth/addresses";
 import { getAddressHashes } from "../../../functions/src/moderation/addressHashes";
 import { endSuspensions } from "../../../functions/src/moderation/endSuspensions";
 import {
@@ -11,33 +9,16 @@ import {
   readReports,
   sanctionMember,
 } from "../../support/moderation";
+import { signUp } from "../../support/signIn";
 import { test } from "./fixtures";
 
 function deleteAccount(backend, member) {
   return backend.callAs(member, "deleteAccount", { isConfirmed: true });
 }
 
-async function signUpAgain(backend, { email, birthDate, timeZone }) {
-  await backend.callAs(null, "sendSignInCode", { email });
-  const code = findSignInCode(backend.sentMail.at(-1));
-  const { ticket } = await backend.callAs(null, "verifySignInCode", { email, code });
-  await backend.callAs(null, "createAccount", {
-    ticket,
-    birthDate,
-    timeZone,
-    hasAcceptedTerms: true,
-  });
-  return {
-    email,
-    birthDate,
-    timeZone,
-    ...(await getAddressReference(backend, email).get()).data(),
-  };
-}
-
 async function replaceAccount(backend, member) {
   await deleteAccount(backend, member);
-  return signUpAgain(backend, member);
+  return signUp(backend, member.email);
 }
 
 async function countAddressHashes(backend) {
@@ -77,7 +58,7 @@ describe("deleting and rejoining", () => {
     const reportId = await fileReport(backend, reporter, reported);
     await deleteAccount(backend, reported);
     await decideCase(backend, moderator, reportId, { action: "ban" });
-    const rejoined = await signUpAgain(backend, reported);
+    const rejoined = await signUp(backend, reported.email);
 
     expect(await backend.readUser(rejoined)).toMatchObject({ status: "banned" });
   });
