@@ -27,6 +27,8 @@ export function PhotoUploadsProvider({ children }: PropsWithChildren) {
       createId: randomUUID,
       createPreview,
       sendUpload: (upload, options) => uploadPhoto(backend, upload, options),
+      onUnobservedError: () =>
+        showToast("A photo wasn't added. Edit your profile to see why.", "error"),
     }),
   );
 

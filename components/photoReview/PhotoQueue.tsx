@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "../../constants/theme";
-import { usePhotoQueue, usePhotoQueueCount } from "../../hooks/photos/usePhotoQueue";
+import { usePhotoQueue, usePhotoQueueCountQuery } from "../../hooks/photos/usePhotoQueue";
 import Button from "../kit/Button";
 import EmptyState from "../kit/EmptyState";
 import QueryView from "../kit/QueryView";
@@ -17,8 +17,10 @@ function QueueSkeleton() {
 }
 
 function QueueEnd({ onRestart }: { onRestart: () => void }) {
-  const hasWaitingPhotos = (usePhotoQueueCount() ?? 0) > 0;
-  return hasWaitingPhotos ? (
+  const { data: waitingCount = 0, isFetchedAfterMount } = usePhotoQueueCountQuery();
+  // The cached count still includes the photo that was just decided.
+  if (!isFetchedAfterMount) return <QueueSkeleton />;
+  return waitingCount > 0 ? (
     <EmptyState
       icon="images-outline"
       title="End of the queue"

@@ -55,7 +55,7 @@ export default function PhotoReviewActions({ photoId, onDone }: PhotoReviewActio
 
 const styles = StyleSheet.create({
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  buttons: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: spacing.sm },
   skip: { paddingHorizontal: spacing.sm },
-  decision: { flexGrow: 1, minWidth: 96, paddingHorizontal: spacing.sm },
+  decision: { flexGrow: 1, minWidth: 104, maxWidth: 208, paddingHorizontal: spacing.sm },
 });

@@ -1,4 +1,3 @@
-import { getErrorMessage } from "../../constants/errorMessages";
 import { usePhotoPicker } from "../../hooks/photos/usePhotoPicker";
 import { openSystemSettings } from "../../util/openSystemSettings";
 import Button from "../kit/Button";
@@ -13,7 +12,7 @@ interface AddPhotoSheetProps {
 
 /** Stays open under the system's picker: iOS cannot present one from a modal that is closing. */
 export default function AddPhotoSheet({ maxCount, onClose }: AddPhotoSheetProps) {
-  const { openPicker, isPicking, isCameraDenied, error } = usePhotoPicker(maxCount, onClose);
+  const { openPicker, isPicking, isCameraDenied, isError } = usePhotoPicker(maxCount, onClose);
   return (
     <Sheet
       title="Add a photo"
@@ -32,7 +31,11 @@ export default function AddPhotoSheet({ maxCount, onClose }: AddPhotoSheetProps)
         disabled={isPicking}
         onPress={() => openPicker("camera")}
       />
-      {error && <Notice tone="danger">{getErrorMessage(error)}</Notice>}
+      {isError && (
+        <Notice tone="danger" title="We couldn't open that as a photo.">
+          {"If it's stored in the cloud, check your connection. Otherwise try another."}
+        </Notice>
+      )}
       {isCameraDenied && (
         <>
           <Notice tone="waiting" icon="camera" title="Daylit can't use your camera.">

@@ -26,9 +26,9 @@ export function usePhotoPicker(maxCount: number, onPicked: () => void) {
     return "picked";
   }
 
-  const { mutate, data, error, isPending } = useMutation({
+  const { mutate, data, isError, isPending } = useMutation({
     mutationFn: pickAndQueuePhotos,
     meta: { isErrorShownInline: true },
   });
-  return { openPicker: mutate, isPicking: isPending, isCameraDenied: data === "denied", error };
+  return { openPicker: mutate, isPicking: isPending, isCameraDenied: data === "denied", isError };
 }

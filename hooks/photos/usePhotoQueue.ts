@@ -7,8 +7,12 @@ import { useCallableQuery } from "../useCallable";
 
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
+export function usePhotoQueueCountQuery() {
+  return useCallableQuery("countPhotoQueue", {}, { refetchInterval: POLL_INTERVAL_MS });
+}
+
 export function usePhotoQueueCount(): number | undefined {
-  return useCallableQuery("countPhotoQueue", {}, { refetchInterval: POLL_INTERVAL_MS }).data;
+  return usePhotoQueueCountQuery().data;
 }
 
 /** Steps through the review queue, oldest first. `query.data` is the rest of the current page. */

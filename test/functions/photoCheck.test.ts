@@ -86,7 +86,7 @@ describe.concurrent("checkPhoto", () => {
     expect(listStoredPaths(backend)).toEqual([]);
   });
 
-  test("rejects a file that the checker reports as damaged", async ({ backend, member }) => {
+  test("rejects a file that the checker cannot decode", async ({ backend, member }) => {
     const photoId = await uploadPendingPhoto(backend, member);
     const photoChecker = { check: () => Promise.reject(new DaylitError("photo_damaged")) };
     await checkPhoto({ ...backend.dependencies, photoChecker }, photoId);

@@ -1,5 +1,4 @@
 import * as ImagePicker from "expo-image-picker";
-import { DaylitError } from "../../domain/errors";
 import type { PickedFile } from "../../types/photoUpload";
 import { readStoredValue, writeStoredValue } from "../deviceStorage";
 
@@ -31,9 +30,6 @@ function launchPicker(source: PhotoSource, maxCount: number) {
     allowsMultipleSelection: true,
     orderedSelection: true,
     selectionLimit: maxCount,
-  }).catch((error: unknown) => {
-    // The library picker rejects a file that it cannot read as an image.
-    throw new DaylitError("photo_unsupported", { cause: error });
   });
 }
 

@@ -12,7 +12,9 @@ const flushPromises = () => vi.advanceTimersByTimeAsync(0);
 function startUploads(...uris) {
   const requests = [];
   let idCount = 0;
+  const onUnobservedError = vi.fn();
   const queue = createUploadQueue({
+    onUnobservedError,
     createId: () => `id-${idCount++}`,
     createPreview: async ({ uri }) => `preview-${uri}`,
     sendUpload: (upload, options) =>
@@ -25,7 +27,8 @@ function startUploads(...uris) {
     "profile",
     uris.map((uri) => ({ uri })),
   );
-  return { queue, requests, getStates: () => queue.getUploads().map(({ state }) => state.type) };
+  const getStates = () => queue.getUploads().map(({ state }) => state.type);
+  return { queue, requests, getStates, onUnobservedError };
 }
 
 test("sends files one at a time in the order they were picked", async () => {
@@ -82,6 +85,19 @@ test("fails a transfer only after a full stall timeout without progress", async 
 
   await vi.advanceTimersByTimeAsync(1);
   expect(getStates()).toEqual(["failed"]);
+});
+
+test("reports an error only while no screen is subscribed", async () => {
+  const { queue, requests, onUnobservedError } = startUploads("a", "b");
+  const unsubscribe = queue.subscribe(() => {});
+  requests[0].reject(new DaylitError("unreachable"));
+  await flushPromises();
+  expect(onUnobservedError).not.toHaveBeenCalled();
+
+  unsubscribe();
+  requests[1].reject(new DaylitError("unreachable"));
+  await flushPromises();
+  expect(onUnobservedError).toHaveBeenCalledOnce();
 });
 
 test("cancelling the current upload starts the next one", async () => {

@@ -17,6 +17,8 @@ interface UploadQueueOptions {
   /** Resolves to null if this device cannot decode the file. */
   createPreview: (file: PickedFile) => Promise<string | null>;
   sendUpload: (upload: PhotoUpload, options: TransferOptions) => Promise<void>;
+  /** Called if a transfer ends in an error while no screen is subscribed to show it. */
+  onUnobservedError: () => void;
 }
 
 function getInitialState({ fileSize = 0 }: PickedFile): UploadState {
@@ -30,7 +32,8 @@ function getErrorState(error: unknown): UploadState {
 }
 
 /** Sends one upload at a time, so that photos reach the profile in the order they were picked. */
-export function createUploadQueue({ createId, createPreview, sendUpload }: UploadQueueOptions) {
+export function createUploadQueue(options: UploadQueueOptions) {
+  const { createId, createPreview, sendUpload, onUnobservedError } = options;
   let uploads: PhotoUpload[] = [];
   let transfer: { uploadId: string; controller: AbortController } | null = null;
   const listeners = new Set<() => void>();
@@ -73,6 +76,11 @@ export function createUploadQueue({ createId, createPreview, sendUpload }: Uploa
     clearTimeout(stallTimer);
     transfer = null;
     setUploadState(uploadId, finalState);
+
+    // A cancelled or confirmed upload does not take `finalState`.
+    const hasError =
+      finalState.type !== "sent" && uploads.some(({ state }) => state === finalState);
+    if (hasError && listeners.size === 0) onUnobservedError();
   }
 
   /** Sequential, because each preview decodes a full-size photo. */

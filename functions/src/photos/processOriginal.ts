@@ -23,11 +23,15 @@ export async function processOriginal(
 ): Promise<CheckOutcome> {
   const { renderCopies } = await import("../images/renderCopies");
   const path = getOriginalPath(photoId);
-  try {
-    const result = await applyTimeout(photoChecker.check(path), checkerTimeoutMs);
-    scoreSchema.parse(result.score);
+  const checking = applyTimeout(photoChecker.check(path), checkerTimeoutMs);
+  const rendering = readMedia(mediaStore, path).then(renderCopies);
+  // If one fails, the other must not still hold a decode when the next photo starts.
+  await Promise.allSettled([checking, rendering]);
 
-    const { copies, perceptualHash } = await renderCopies(await readMedia(mediaStore, path));
+  try {
+    const { copies, perceptualHash } = await rendering;
+    const result = await checking;
+    scoreSchema.parse(result.score);
     const writes = PHOTO_SIZES.map((size) =>
       mediaStore.put(getCopyPath(photoId, size), copies[size]),
     );
