@@ -2,6 +2,7 @@ import { useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { radii, sizes, spacing } from "../../constants/theme";
 import type { QueuedPhoto } from "../../domain/contract/photos";
+import Notice from "../kit/Notice";
 import Photo from "../kit/Photo";
 import Tag from "../kit/Tag";
 import Touchable from "../kit/Touchable";
@@ -20,6 +21,7 @@ const TWO_COLUMN_MIN_WIDTH = 1.6 * sizes.column;
 
 export default function PhotoReview({ photo, onDone }: PhotoReviewProps) {
   const [zoomedUrl, setZoomedUrl] = useState<string | null>(null);
+  const [imageState, setImageState] = useState<"loading" | "loaded" | "failed">("loading");
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
 
   return (
@@ -31,16 +33,31 @@ export default function PhotoReview({ photo, onDone }: PhotoReviewProps) {
           style={hasTwoColumns && styles.column}
         >
           {/* Uncropped, so that nothing at the edges is approved unseen. */}
-          <Photo url={photo.cardUrl} contentFit="contain" style={styles.photo} />
+          <Photo
+            url={photo.cardUrl}
+            contentFit="contain"
+            onLoad={() => setImageState("loaded")}
+            onError={() => setImageState("failed")}
+            style={styles.photo}
+          />
           <Tag label="Zoom" icon="expand-outline" background="page" isCompact style={styles.zoom} />
         </Touchable>
         <View style={[styles.details, hasTwoColumns && styles.column]}>
+          {imageState === "failed" && (
+            <Notice tone="danger" title="This photo didn't load.">
+              Check your connection, skip it and come back to it.
+            </Notice>
+          )}
           <PhotoOwnerRow photo={photo} onZoom={setZoomedUrl} />
           {photo.score !== null && <ScoreMeter score={photo.score} />}
           <FindingList findings={photo.findings} />
         </View>
       </ScrollView>
-      <PhotoReviewActions photoId={photo.id} onDone={onDone} />
+      <PhotoReviewActions
+        photoId={photo.id}
+        isPhotoShown={imageState === "loaded"}
+        onDone={onDone}
+      />
       {zoomedUrl !== null && <PhotoViewer url={zoomedUrl} onClose={() => setZoomedUrl(null)} />}
     </>
   );

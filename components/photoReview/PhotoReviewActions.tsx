@@ -9,10 +9,16 @@ import RejectPhotoSheet from "./RejectPhotoSheet";
 
 interface PhotoReviewActionsProps {
   photoId: string;
+  /** Approve is disabled until this is true, so that no photo is approved unseen. */
+  isPhotoShown: boolean;
   onDone: () => void;
 }
 
-export default function PhotoReviewActions({ photoId, onDone }: PhotoReviewActionsProps) {
+export default function PhotoReviewActions({
+  photoId,
+  isPhotoShown,
+  onDone,
+}: PhotoReviewActionsProps) {
   const [isRejecting, setIsRejecting] = useState(false);
   const { mutate: approvePhoto, isPending, error } = usePhotoDecision("approvePhoto", onDone);
 
@@ -36,6 +42,7 @@ export default function PhotoReviewActions({ photoId, onDone }: PhotoReviewActio
         />
         <Button
           label="Approve"
+          isDisabled={!isPhotoShown}
           isLoading={isPending}
           onPress={() => approvePhoto({ photoId })}
           style={styles.decision}

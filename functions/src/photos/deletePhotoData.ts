@@ -1,4 +1,5 @@
 import type { UserDocument } from "../../../domain/documents/user";
+import { deleteQueryResults } from "../accounts/deleteQueryResults";
 import type { Dependencies } from "../dependencies";
 import { deleteUnusedFiles, scheduleFileCleanup } from "./fileCleanup";
 import { getPhotoHashes } from "./photoHashes";
@@ -20,6 +21,5 @@ export async function deletePhotoData(
   await Promise.all(photoIds.map((photoId) => deleteUnusedFiles(dependencies, photoId)));
 
   // Last, because a running check can write a hash for as long as its photo exists.
-  const hashes = await getPhotoHashes(dependencies).where("userId", "==", user.id).get();
-  await Promise.all(hashes.docs.map((hash) => hash.ref.delete()));
+  await deleteQueryResults(getPhotoHashes(dependencies).where("userId", "==", user.id));
 }
