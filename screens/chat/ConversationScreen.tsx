@@ -13,6 +13,7 @@ import { ERROR_MESSAGES } from "../../constants/errorMessages";
 import { DELETED_USER_NAME } from "../../constants/reportLabels";
 import { spacing } from "../../constants/theme";
 import { useMatch, type MatchWithCard } from "../../context/MatchesContext";
+import { useStartCall } from "../../hooks/calls/useStartCall";
 import type { ScreenProps } from "../../types/navigation";
 
 function renderTitle(match: MatchWithCard | null | undefined) {
@@ -27,12 +28,16 @@ function renderTitle(match: MatchWithCard | null | undefined) {
 export default function ConversationScreen({ navigation, route }: ScreenProps<"Chat">) {
   const matchQuery = useMatch(route.params.matchId);
   const match = matchQuery.data;
+  const startCall = useStartCall();
   // A copy, because the menu must outlive the match that it ends.
   const [menuMatch, setMenuMatch] = useState<MatchWithCard | null>(null);
   const openMatches = () => navigation.popTo("Tabs", { screen: "Matches" });
 
   const headerActions = match && (
     <>
+      {match.card && (
+        <IconButton icon="videocam" label="Video call" onPress={() => startCall(match.id)} />
+      )}
       <IconButton
         icon="ellipsis-vertical"
         label="More options"
