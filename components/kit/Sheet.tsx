@@ -56,7 +56,13 @@ export default function Sheet({ title, description, onClose, children }: SheetPr
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: "flex-end" },
-  scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
+  scrim: {
+    position: "absolute",
+    inset: 0,
+    backgroundColor: colors.scrim,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
   sheet: {
     flexShrink: 1,
     width: "100%",

@@ -1,9 +1,9 @@
 import { useQueryClient } from "@tanstack/react-query";
-import * as Haptics from "expo-haptics";
 import type { ProfileCard } from "../../domain/cards";
 import type { Batch } from "../../domain/contract/discovery";
 import type { NudgeAllowance } from "../../domain/contract/nudges";
 import { getErrorCode } from "../../domain/errors";
+import { playNudgeHaptic } from "../../util/haptics";
 import { showToast } from "../../util/toasts";
 import { useCallableMutation } from "../useCallable";
 
@@ -28,7 +28,7 @@ export function useCardAnswer({ profileId, displayName }: ProfileCard, onCardGon
   const nudge = useCallableMutation("nudge", {
     onSuccess: ({ matchId, allowance }) => {
       removeCard(allowance);
-      void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+      playNudgeHaptic();
       if (matchId === null) showToast(`You nudged ${displayName}`);
     },
     onSettled: refreshBatch,

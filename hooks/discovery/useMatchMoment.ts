@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useMutationState } from "@tanstack/react-query";
-import * as Haptics from "expo-haptics";
 import { useEffect } from "react";
 import { useMatch, useMatches } from "../../context/MatchesContext";
 import { useActiveProfile } from "../../context/SessionContext";
+import { playMatchHaptic } from "../../util/haptics";
 import { useCallableMutation } from "../useCallable";
 
 /** Returns the match, and records that its match moment has been shown. */
@@ -14,7 +14,7 @@ export function useMatchMoment(matchId: string) {
 
   useEffect(() => {
     mutate({ matchId });
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    playMatchHaptic();
   }, [matchId, mutate]);
 
   return useMatch(matchId);

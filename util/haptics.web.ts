@@ -1,0 +1,4 @@
+// Browsers have no haptics, and they refuse a vibration that no tap preceded.
+export function playNudgeHaptic(): void {}
+
+export function playMatchHaptic(): void {}
