@@ -3,11 +3,11 @@ import { createCallPair } from "../support/calls";
 import {
   connectCall,
   connectLoopbackCall,
-  openChat,
   openWithWebRtc,
   tapButton,
 } from "./steps/calls";
 import { buildCameraOptions, getLiveTrackKinds } from "./steps/camera";
+import { getTab, getThread, openChat } from "./steps/chat";
 import { expect, test } from "./support";
 
 /** Returns the primary colour that fills the decoded remote video, if one does. */
@@ -23,7 +23,7 @@ function getRemoteColor(page) {
 
 async function openCallee(openAs, pair, options = buildCameraOptions({ color: "blue" })) {
   const page = await openAs(pair.callee, options);
-  await expect(page.getByRole("tab", { name: /^Matches/ })).toBeVisible();
+  await expect(getTab(page, "Matches")).toBeVisible();
   return page;
 }
 
@@ -64,9 +64,9 @@ test("two members hold a WebRTC call in which each decodes the other's video", a
     expect(await pair.readSignals(reference)).toEqual([]);
   });
 
-  await test.step("Done returns to the chat", async () => {
+  await test.step("the call shows in the thread", async () => {
     await tapButton(maya, "Done");
-    await expect(maya.getByRole("button", { name: "Video call", exact: true })).toBeVisible();
+    await expect(getThread(maya).getByText(/Video call/)).toBeVisible();
   });
 });
 
@@ -80,7 +80,7 @@ test("a call is missed at its deadline without the caller's app", async ({ serve
   await server.collections.getCalls(matchId).doc(callId).update({ deadlineAt });
 
   await openChat(page, "Maya");
-  await expect(page.getByText(/Missed/).filter({ visible: true })).toBeVisible();
+  await expect(getThread(page).getByText(/Missed/)).toBeVisible();
 });
 
 test("a denied microphone is explained, and the call can be joined once it is allowed", async ({
@@ -108,7 +108,7 @@ test("blocking during a call ends it and releases the camera", async ({ server, 
   await tapButton(page, "Block");
   await tapButton(page.getByRole("dialog", { name: "Block Maya?" }), "Block");
 
-  await expect(page.getByRole("tab", { name: /^Matches/ })).toBeVisible();
+  await expect(getTab(page, "Matches")).toBeVisible();
   expect(await pair.readCallStates()).toEqual(["ended"]);
   expect(await getLiveTrackKinds(page)).toEqual([]);
 });

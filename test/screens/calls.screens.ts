@@ -1,11 +1,11 @@
 import {
   connectCall,
   connectLoopbackCall,
-  openChat,
   openWithWebRtc,
   tapButton,
 } from "../browser/steps/calls";
 import { buildCameraOptions } from "../browser/steps/camera";
+import { openChat } from "../browser/steps/chat";
 import { captureScreen, drawPictures, expect, goOffline, test } from "../browser/support";
 import { createCallPair } from "../support/calls";
 

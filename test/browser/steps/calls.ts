@@ -1,12 +1,8 @@
 import { expect } from "../support";
+import { getTab } from "./chat";
 
 export function tapButton(page, name) {
   return page.getByRole("button", { name, exact: true }).click();
-}
-
-export async function openChat(page, displayName) {
-  await page.getByRole("tab", { name: /^Matches/ }).click();
-  await page.getByRole("button", { name: displayName }).click();
 }
 
 /** Opens the app as `member` with the WebRTC adapter in place of the loopback stand-in. */
@@ -28,7 +24,7 @@ export async function connectCall(callerPage, calleePage) {
 
 /** Connects the callee's `page` over the loopback stand-in, with the test as the caller. */
 export async function connectLoopbackCall(page, server, pair) {
-  await expect(page.getByRole("tab", { name: /^Matches/ })).toBeVisible();
+  await expect(getTab(page, "Matches")).toBeVisible();
   const reference = await pair.startCall();
   await tapButton(page, "Accept");
   const signals = server.collections.getSignals(reference.matchId, reference.callId);
