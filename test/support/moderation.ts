@@ -68,3 +68,10 @@ export async function insertOpenReports(backend, reportCount) {
   await writes.commit();
   return reports.map(({ id }) => id);
 }
+
+/** Makes the calls with which the console opens its report queue. */
+export function openReportQueue(backend, moderator) {
+  return Promise.all(
+    ["countReports", "listReports"].map((name) => backend.callAs(moderator, name)),
+  );
+}

@@ -1,12 +1,15 @@
 import { describe, expect } from "vitest";
+import { MAX_QUEUE_COUNT } from "../../../domain/reports";
 import { MINUTE_MS } from "../../../domain/time";
 import { DECISION_PAGE_SIZE } from "../../../functions/src/moderation/decisionLog";
 import { recordDecision } from "../../../functions/src/moderation/recordDecision";
 import { QUEUE_PAGE_SIZE } from "../../../functions/src/moderation/reportQueue";
+import { attachMeter } from "../../support/firestoreMeter";
 import {
   decideCase,
   fileReport,
   insertOpenReports,
+  openReportQueue,
   readReport,
   sanctionMember,
 } from "../../support/moderation";
@@ -45,6 +48,18 @@ describe("the report queue", () => {
       openCount: 3,
       underageCount: 1,
     });
+  });
+
+  test("opens with the same reads at any length", async ({ backend }) => {
+    const measureUsage = attachMeter(backend.firestore);
+    const moderator = await backend.createModerator();
+    await insertOpenReports(backend, 50);
+    const shortQueue = await measureUsage(() => openReportQueue(backend, moderator));
+    await insertOpenReports(backend, MAX_QUEUE_COUNT);
+    const longQueue = await measureUsage(() => openReportQueue(backend, moderator));
+
+    expect(shortQueue.docsRead).toBeGreaterThan(QUEUE_PAGE_SIZE);
+    expect(longQueue.docsRead).toBe(shortQueue.docsRead);
   });
 
   test("skips no case when one is decided between pages", async ({ backend, moderator }) => {
