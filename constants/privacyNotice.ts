@@ -20,7 +20,7 @@ export const PRIVACY_NOTICE: PrivacySection[] = [
       },
       {
         subject: "Your photos",
-        text: "The original, only until it has been checked. After that we keep copies with no place, time or camera details, and the result of the check.",
+        text: "The original, only until it has been checked. After that we keep copies with no place, time or camera details, and the result of the check. A short signature of each photo, which spots stolen pictures, stays until you delete your account.",
       },
       {
         subject: "Your location",
@@ -28,7 +28,7 @@ export const PRIVACY_NOTICE: PrivacySection[] = [
       },
       {
         subject: "What you do here",
-        text: "Your latest Discover cards, Nudges, passes, matches, blocks and messages, and when calls started and ended. Messages aren't end-to-end encrypted. Calls are never recorded.",
+        text: "Your latest Discover cards, Nudges, passes, matches, blocks and messages, and when calls started and ended. Messages aren't end-to-end encrypted, and stay with us after a match ends so that they can still be reported. Calls are never recorded.",
       },
       {
         subject: "Your device",
@@ -45,7 +45,7 @@ export const PRIVACY_NOTICE: PrivacySection[] = [
       },
       {
         subject: "Moderators",
-        text: `Photos that need a person to check them, and reports. A report holds a copy of the profile, its photos and the last ${REPORT_MESSAGE_COUNT} messages between the two people.`,
+        text: `Photos that need a person to check them, with that profile's name, age and other photos. Reports, and past decisions about the people in them. A report holds a copy of the profile, its photos and the last ${REPORT_MESSAGE_COUNT} messages between the two people. For an appeal, a moderator can look up a ban or suspension by e-mail address.`,
       },
       {
         subject: "Services that run Daylit",

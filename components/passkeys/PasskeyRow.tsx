@@ -1,13 +1,10 @@
-import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import type { PasskeyPlatform, PasskeySummary } from "../../domain/contract/passkeys";
-import { useCallableMutation } from "../../hooks/useCallable";
 import { formatDate } from "../../util/formatting";
-import { showToast } from "../../util/toasts";
-import ConfirmSheet from "../kit/ConfirmSheet";
 import type { IconName } from "../kit/Icon";
 import IconButton from "../kit/IconButton";
 import ListRow from "../kit/ListRow";
+import RemovePasskeySheet from "./RemovePasskeySheet";
 
 interface PasskeyRowProps {
   passkey: PasskeySummary;
@@ -27,15 +24,6 @@ function describeUsage({ createdAtMs, lastUsedAtMs }: PasskeySummary): string {
 export default function PasskeyRow({ passkey }: PasskeyRowProps) {
   const { name, icon } = PLATFORM_LABELS[passkey.platform];
   const [isConfirming, setIsConfirming] = useState(false);
-  const queryClient = useQueryClient();
-  const removal = useCallableMutation("removePasskey", {
-    meta: { isErrorShownInline: true },
-    onSuccess: async () => {
-      await queryClient.invalidateQueries({ queryKey: ["listPasskeys"] });
-      setIsConfirming(false);
-      showToast("Passkey removed.");
-    },
-  });
 
   return (
     <>
@@ -53,16 +41,7 @@ export default function PasskeyRow({ passkey }: PasskeyRowProps) {
         }
       />
       {isConfirming && (
-        <ConfirmSheet
-          title="Remove this passkey?"
-          description="It will no longer sign you in. You can delete it from your password manager too. E-mailed codes keep working."
-          confirmLabel="Remove passkey"
-          isDestructive
-          isLoading={removal.isPending}
-          error={removal.error}
-          onConfirm={() => removal.mutate({ passkeyId: passkey.id })}
-          onClose={() => setIsConfirming(false)}
-        />
+        <RemovePasskeySheet passkeyId={passkey.id} onClose={() => setIsConfirming(false)} />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useState, type ComponentProps } from "react";
 import ListRow from "../../components/kit/ListRow";
 import Screen from "../../components/kit/Screen";
 import Section from "../../components/kit/Section";
@@ -7,8 +7,25 @@ import NotificationToggles from "../../components/notifications/NotificationTogg
 import SignOutSheet from "../../components/settings/SignOutSheet";
 import { useAccount } from "../../context/SessionContext";
 
-export default function SettingsHomeScreen() {
+interface RouteRowProps extends ComponentProps<typeof ListRow> {
+  route:
+    | "ModeratorConsole"
+    | "BlockedList"
+    | "PastMatches"
+    | "SafetyAdvice"
+    | "LocationPrompt"
+    | "Passkeys"
+    | "DeleteAccount"
+    | "CommunityRules"
+    | "PrivacyNotice";
+}
+
+function RouteRow({ route, ...rowProps }: RouteRowProps) {
   const navigation = useNavigation();
+  return <ListRow {...rowProps} onPress={() => navigation.navigate(route)} />;
+}
+
+export default function SettingsHomeScreen() {
   const { user } = useAccount();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
@@ -16,69 +33,31 @@ export default function SettingsHomeScreen() {
     <Screen title="Settings">
       {user.role === "moderator" && (
         <Section title="Moderation">
-          <ListRow
-            icon="shield-half-outline"
-            label="Moderator Console"
-            onPress={() => navigation.navigate("ModeratorConsole")}
-          />
+          <RouteRow icon="shield-half-outline" label="Moderator Console" route="ModeratorConsole" />
         </Section>
       )}
       <Section title="Notifications">
         <NotificationToggles />
       </Section>
       <Section title="Safety">
-        <ListRow
-          icon="ban-outline"
-          label="Blocked people"
-          onPress={() => navigation.navigate("BlockedList")}
-        />
-        <ListRow
-          icon="flag-outline"
-          label="Report a past match"
-          onPress={() => navigation.navigate("PastMatches")}
-        />
-        <ListRow
-          icon="shield-checkmark-outline"
-          label="Safety advice"
-          onPress={() => navigation.navigate("SafetyAdvice")}
-        />
+        <RouteRow icon="ban-outline" label="Blocked people" route="BlockedList" />
+        <RouteRow icon="flag-outline" label="Report a past match" route="PastMatches" />
+        <RouteRow icon="shield-checkmark-outline" label="Safety advice" route="SafetyAdvice" />
       </Section>
       <Section title="Account">
-        <ListRow
-          icon="location-outline"
-          label="Location"
-          onPress={() => navigation.navigate("LocationPrompt")}
-        />
-        <ListRow
-          icon="finger-print"
-          label="Passkeys"
-          onPress={() => navigation.navigate("Passkeys")}
-        />
+        <RouteRow icon="location-outline" label="Location" route="LocationPrompt" />
+        <RouteRow icon="finger-print" label="Passkeys" route="Passkeys" />
         <ListRow
           icon="log-out-outline"
           label="Sign out"
           accessory={null}
           onPress={() => setIsSigningOut(true)}
         />
-        <ListRow
-          icon="trash-outline"
-          label="Delete account"
-          isDestructive
-          accessory={null}
-          onPress={() => navigation.navigate("DeleteAccount")}
-        />
+        <RouteRow icon="trash-outline" label="Delete account" isDestructive route="DeleteAccount" />
       </Section>
       <Section title="About Daylit">
-        <ListRow
-          icon="people-outline"
-          label="Community rules"
-          onPress={() => navigation.navigate("CommunityRules")}
-        />
-        <ListRow
-          icon="lock-closed-outline"
-          label="Privacy notice"
-          onPress={() => navigation.navigate("PrivacyNotice")}
-        />
+        <RouteRow icon="people-outline" label="Community rules" route="CommunityRules" />
+        <RouteRow icon="lock-closed-outline" label="Privacy notice" route="PrivacyNotice" />
       </Section>
       {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </Screen>

@@ -1,11 +1,9 @@
 import { DateTime } from "luxon";
-import {
-  addVirtualAuthenticator,
-  openSettingsRow,
-  pressSheetButton,
-  signOut,
-} from "./steps/settings";
+import { createMatchedPair } from "../support/messages";
+import { NOT_SENT_TEXT, openChat, sendText } from "./steps/chat";
+import { addVirtualAuthenticator, openSettingsRow, pressSheetButton } from "./steps/settings";
 import { requestCode, signUp } from "./steps/signIn";
+import { signOut } from "./steps/signOut";
 import { expect, goOffline, goOnline, test } from "./support";
 
 const EMAIL = "new@daylit.test";
@@ -54,16 +52,15 @@ test("a member who mistypes the code can retry, and stays signed in after a rest
   await expect(getDiscoverTab(page)).toBeVisible();
 });
 
-test("a passkey signs in, with a retry after a cancelled or offline attempt", async ({
+test("the offered passkey signs in, with a retry after a cancelled or offline attempt", async ({
   server,
   openAs,
 }) => {
-  const page = await openAs(await server.createMember());
+  const page = await openAs(await server.createMember(), { showPrompts: true });
   const authenticator = await addVirtualAuthenticator(page);
-  await openSettingsRow(page, "Passkeys");
-  await page.getByRole("button", { name: "Add a passkey" }).click();
-  await expect(page.getByText("Not used yet")).toBeVisible();
-  await page.getByRole("button", { name: "Back" }).click();
+  await pressSheetButton(page, "Turn on notifications");
+  await pressSheetButton(page, "Add a passkey");
+  await expect(page.getByText("Passkey added.")).toBeVisible();
   await signOut(page);
 
   await authenticator.setUserVerified(false);
@@ -122,4 +119,22 @@ test("deleting the account returns to Welcome and clears the device", async ({
   await expect(page.getByRole("button", { name: "E-mail me a code" })).toBeVisible();
   await expect.poll(() => readStorageKeys(page)).toEqual([]);
   expect(await server.readUser(member)).toBeUndefined();
+});
+
+test("signing out warns of an unsent message and then clears the device", async ({
+  server,
+  openAs,
+}) => {
+  const { maya } = await createMatchedPair(server);
+  const page = await openAs(maya);
+  await openChat(page, "Theo");
+  await goOffline(page);
+  await sendText(page, "On my way");
+  await expect(page.getByText(NOT_SENT_TEXT).last()).toBeVisible();
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await openSettingsRow(page, "Sign out");
+  await expect(page.getByText("Signing out deletes 1 unsent message.")).toBeVisible();
+  await pressSheetButton(page, "Sign out anyway");
+  await expect.poll(() => readStorageKeys(page)).toEqual([]);
 });

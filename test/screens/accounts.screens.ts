@@ -1,3 +1,5 @@
+import { ADDRESS_BURST_LIMIT } from "../../functions/src/auth/sendSignInCode";
+import { openChat, sendText } from "../browser/steps/chat";
 import {
   addVirtualAuthenticator,
   openSettingsRow,
@@ -5,6 +7,7 @@ import {
 } from "../browser/steps/settings";
 import { requestCode, submitAgeAndTerms } from "../browser/steps/signIn";
 import { captureScreen, expect, goOffline, goOnline, test } from "../browser/support";
+import { createMatchedPair } from "../support/messages";
 
 const ALL_SIZES = { allSizes: true };
 
@@ -102,4 +105,36 @@ test("passkeys", async ({ server, openAs }) => {
   await captureWithText(page, "already has a passkey", "passkeys-duplicate");
   await pressButton(page, "Remove the Web browser passkey");
   await captureWithText(page, "Remove this passkey?", "passkeys-remove");
+});
+
+test("sign-up at the code limit, with an expired ticket", async ({ server, openApp }) => {
+  const email = "maya@daylit.test";
+  for (let count = 0; count < ADDRESS_BURST_LIMIT.maxCount; count++) {
+    await server.callAs(null, "sendSignInCode", { email });
+  }
+  const page = await openApp();
+  await page.getByLabel("Your e-mail address").fill(email);
+  await pressButton(page, "E-mail me a code");
+  await captureWithText(page, "We've sent a few codes already.", "code-entry-limit");
+
+  await page.getByLabel("Sign-in code").fill(await server.waitForSignInCode(email));
+  await expect(page.getByText("When were you born?")).toBeVisible();
+  await server.firestore.recursiveDelete(server.firestore.collection("signUpTickets"));
+  await submitAgeAndTerms(page, "1996-05-14");
+  await captureWithText(page, "Get a new code", "age-terms-expired");
+});
+
+test("the passkey offer and the sign-out warnings", async ({ server, openAs }) => {
+  const { maya } = await createMatchedPair(server);
+  const page = await openAs(maya, { showPrompts: true });
+  await pressSheetButton(page, "Turn on notifications");
+  await captureWithText(page, "Skip the code next time", "passkey-offer");
+  await pressSheetButton(page, "Not now");
+
+  await openChat(page, "Theo");
+  await goOffline(page);
+  await sendText(page, "On my way");
+  await pressButton(page, "Back");
+  await openSettingsRow(page, "Sign out");
+  await captureWithText(page, "1 unsent message", "sign-out-unsent");
 });

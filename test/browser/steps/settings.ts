@@ -8,11 +8,6 @@ export function pressSheetButton(page, name) {
   return page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
 }
 
-export async function signOut(page) {
-  await openSettingsRow(page, "Sign out");
-  await pressSheetButton(page, "Sign out");
-}
-
 /** Gives `page` Chromium's virtual platform authenticator. */
 export async function addVirtualAuthenticator(page) {
   const session = await page.context().newCDPSession(page);
