@@ -13,6 +13,7 @@ const SUITES: Record<string, Suite> = {
   browser: { command: "playwright", args: ["test", "--project=browser"], needsBrowser: true },
   screens: { command: "playwright", args: ["test", "--project=screens"], needsBrowser: true },
   chromium: { command: "playwright", args: ["test"], needsBrowser: true },
+  release: { command: "vitest", args: ["run", "--project=release"], needsBrowser: false },
 };
 
 const DEFAULT_SUITE_NAMES = ["server", "browser"];

@@ -16,7 +16,6 @@ export const STACK_PORTS = [
 
 interface EmulatorOptions {
   stateDirectory: string;
-  configPath?: string;
   extraArguments?: string[];
   environment?: Record<string, string>;
 }
@@ -24,7 +23,6 @@ interface EmulatorOptions {
 /** Starts the Auth, Firestore and Functions emulators, and logs to `EMULATOR_LOG_PATH`. */
 export function startEmulators({
   stateDirectory,
-  configPath = resolveFromRoot("firebase.dev.json"),
   extraArguments = [],
   environment,
 }: EmulatorOptions) {
@@ -34,7 +32,7 @@ export function startEmulators({
       "emulators:start",
       "--only=auth,firestore,functions",
       `--project=${PROJECT_ID}`,
-      `--config=${configPath}`,
+      `--config=${resolveFromRoot("firebase.dev.json")}`,
       // Runs all functions in one process, instead of cold-starting a process for each.
       `--inspect-functions=${PORTS.functionsInspector}`,
       ...extraArguments,

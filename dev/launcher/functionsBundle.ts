@@ -3,7 +3,7 @@ import { getFunctionsBuildOptions } from "../../scripts/functionsBuildOptions";
 import { LOOPBACK_ENVIRONMENT } from "../loopbackEnvironment";
 
 /** The emulator sets K_SERVICE, which makes firebase-admin call the cloud metadata address. */
-export const LOOPBACK_BANNER = `
+const LOOPBACK_BANNER = `
 process.env.METADATA_SERVER_DETECTION = "none";
 process.env.GCE_METADATA_HOST = "${LOOPBACK_ENVIRONMENT.GCE_METADATA_HOST}";
 delete process.env.K_SERVICE;`;
