@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from "sharp";
 
-/** Upright 8-bit sRGB pixels without alpha. */
+/** Upright 8-bit RGB pixels without alpha. */
 export interface Bitmap {
   pixels: Buffer;
   width: number;
@@ -14,7 +14,7 @@ export function openBitmap({ pixels, width, height }: Bitmap): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 3 } });
 }
 
-/** Renders `image` with no side longer than `maxSide`. sharp applies any ICC profile. */
+/** Renders `image` with no side longer than `maxSide`. */
 export async function renderBitmap(image: Sharp, maxSide = FULL_SIDE_PIXELS): Promise<Bitmap> {
   const { data, info } = await image
     .resize(maxSide, maxSide, { fit: "inside", withoutEnlargement: true })

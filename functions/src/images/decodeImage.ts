@@ -3,7 +3,7 @@ import sharp from "sharp";
 import { DaylitError } from "../../../domain/errors";
 import { type Bitmap, renderBitmap } from "./bitmap";
 import { decodeHeic } from "./decodeHeic";
-import { convertHeifColors } from "./heifColor";
+import { convertToSrgb, readHeifProfile } from "./colorProfiles";
 import { detectImageFormat, toBuffer } from "./imageFormat";
 
 // Each upload is a different image, so the libvips operation cache would only hold memory.
@@ -15,17 +15,29 @@ sharp.cache(false);
  */
 let latestDecode: { digest: string; bitmap: Promise<Bitmap> } | undefined;
 
-function decodeWithSharp(file: Buffer): Promise<Bitmap> {
-  // Some phones write JPEGs that decode completely but with a warning.
-  return renderBitmap(sharp(file, { failOn: "error", autoOrient: true }));
+// Some phones write JPEGs that decode completely but with a warning.
+const INPUT_OPTIONS = { failOn: "error", autoOrient: true } as const;
+
+function decodeWithoutProfile(file: Buffer): Promise<Bitmap> {
+  return renderBitmap(sharp(file, { ...INPUT_OPTIONS, ignoreIcc: true }));
+}
+
+async function decodeToSrgb(file: Buffer): Promise<Bitmap> {
+  const format = detectImageFormat(file);
+  if (format === "heic" || format === "avif") {
+    const bitmap = await (format === "heic" ? decodeHeic(file) : decodeWithoutProfile(file));
+    return convertToSrgb(bitmap, await readHeifProfile(file));
+  }
+  const image = sharp(file, INPUT_OPTIONS);
+  const { space, icc } = await image.metadata();
+  if (space !== "srgb") return renderBitmap(image);
+  // sharp would apply the profile before resizing, which takes longer than the decode itself.
+  return convertToSrgb(await decodeWithoutProfile(file), icc);
 }
 
 async function decodeFile(file: Buffer): Promise<Bitmap> {
-  const format = detectImageFormat(file);
   try {
-    const bitmap = await (format === "heic" ? decodeHeic(file) : decodeWithSharp(file));
-    const isHeif = format === "heic" || format === "avif";
-    return isHeif ? await convertHeifColors(bitmap, file, format) : bitmap;
+    return await decodeToSrgb(file);
   } catch (error) {
     throw new DaylitError("photo_damaged", { cause: error });
   }

@@ -21,9 +21,11 @@ export interface ValidImage {
 const SEQUENCE_BRANDS = ["avis", "msf1", "hevc", "hevx"];
 const WEBP_ANIMATION_FLAG = 0x02;
 const WEBP_FLAGS_OFFSET = 20;
+const GIF_FRAME_HEADER = Buffer.from([0x21, 0xf9, 0x04]);
 
-function isLoopingGif(file: Buffer): boolean {
-  return file.toString("latin1", 0, 3) === "GIF" && file.includes("NETSCAPE2.0");
+function isAnimatedGif(file: Buffer): boolean {
+  if (file.toString("latin1", 0, 3) !== "GIF") return false;
+  return file.indexOf(GIF_FRAME_HEADER) !== file.lastIndexOf(GIF_FRAME_HEADER);
 }
 
 /** Walks the container without decoding. */
@@ -69,7 +71,7 @@ export async function validateImage(bytes: Uint8Array): Promise<ValidImage> {
   if (bytes.length > MAX_PHOTO_BYTES) throw new DaylitError("photo_too_large");
   const file = toBuffer(bytes);
   const format = detectImageFormat(file);
-  if (!format) throw new DaylitError(isLoopingGif(file) ? "photo_animated" : "photo_unsupported");
+  if (!format) throw new DaylitError(isAnimatedGif(file) ? "photo_animated" : "photo_unsupported");
 
   const { isAnimated, isTruncated } = inspectContainer(file, format);
   if (isAnimated) throw new DaylitError("photo_animated");

@@ -21,7 +21,7 @@ function cropToAspectRatio(source: Bitmap, target: Bitmap, anchor: number): Shar
   return openBitmap(source).extract({ left, top, width, height });
 }
 
-export async function measureDifference(picture: Bitmap, thumbnail: Bitmap): Promise<number> {
+async function measureDifference(picture: Bitmap, thumbnail: Bitmap): Promise<number> {
   const preview = await renderBitmap(openBitmap(picture), PREVIEW_SIDE_PIXELS);
   // A camera stretches, crops or letterboxes the picture to fit its fixed thumbnail size.
   const alignments = [
@@ -39,7 +39,7 @@ export async function measureDifference(picture: Bitmap, thumbnail: Bitmap): Pro
 }
 
 /** Returns null if `file` does not decode. */
-export async function decodeThumbnail(file: Buffer, orientation: number): Promise<Bitmap | null> {
+async function decodeThumbnail(file: Buffer, orientation: number): Promise<Bitmap | null> {
   // sharp would also render formats that uploads may not have, such as SVG.
   if (detectImageFormat(file) !== "jpeg") return null;
   try {

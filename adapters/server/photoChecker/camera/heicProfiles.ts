@@ -3,7 +3,7 @@ import type { PhotoMetadata } from "../readers/metadata";
 import type { MakerFamily } from "./makerFamily";
 
 /** Each writer has its own box order. libheif, which converters use, has none of these. */
-export const HEIC_BOX_ORDERS = {
+const HEIC_BOX_ORDERS = {
   apple: "dinf pitm iinf iref iprp idat iloc",
   samsung: "iinf pitm iprp iloc idat iref",
   android: "iloc iinf pitm iprp idat iref",
@@ -13,7 +13,7 @@ export const HEIC_BOX_ORDERS = {
 export function matchesHeicProfile(
   family: MakerFamily,
   { boxOrder, isTiled, hasThumbnailItem, hasDepthMap }: HeifLayout,
-  { camera, samsungTrailer }: PhotoMetadata,
+  { camera }: PhotoMetadata,
 ): boolean {
   if (!isTiled) return false;
   switch (family) {
@@ -25,10 +25,7 @@ export function matchesHeicProfile(
         (hasThumbnailItem || hasDepthMap)
       );
     case "samsung":
-      return (
-        boxOrder === HEIC_BOX_ORDERS.samsung &&
-        (hasThumbnailItem || samsungTrailer.has("Image_UTC_Data"))
-      );
+      return boxOrder === HEIC_BOX_ORDERS.samsung && hasThumbnailItem;
     case "android":
       // Any app can use Android's writer, so the EXIF thumbnail has to vouch for the picture.
       return boxOrder === HEIC_BOX_ORDERS.android && camera.thumbnail !== undefined;

@@ -8,7 +8,7 @@ interface JpegEvidence extends PhotoMetadata {
 }
 
 /** The start of the luminance table of Google's camera app, the same from Pixel 3 to Pixel 10. */
-export const HDR_PLUS_TABLE_PREFIX = "03030402050101040401010404040103";
+const HDR_PLUS_TABLE_PREFIX = "03030402050101040401010404040103";
 
 /** iPhones use a hardware encoder with Apple's own tables, for the thumbnail too. */
 function isAppleJpeg({ image, thumbnail, camera }: JpegEvidence): boolean {

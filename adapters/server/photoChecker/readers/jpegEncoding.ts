@@ -32,7 +32,12 @@ const STANDARD_LUMINANCE_TABLE = [
 const STANDARD_HUFFMAN_LENGTH = 416;
 const QUANTIZATION_TABLE_LENGTH = 65;
 const LUMINANCE_SAMPLING_OFFSET = 7;
-const SUBSAMPLINGS: Record<number, JpegEncoding["subsampling"]> = { 0x22: "4:2:0", 0x21: "4:2:2" };
+/** 0x12 is 4:2:2 after a lossless quarter turn. */
+const SUBSAMPLINGS: Record<number, JpegEncoding["subsampling"]> = {
+  0x22: "4:2:0",
+  0x21: "4:2:2",
+  0x12: "4:2:2",
+};
 
 function buildLibjpegTable(quality: number): string {
   const percent = quality < 50 ? Math.floor(5000 / quality) : 200 - 2 * quality;

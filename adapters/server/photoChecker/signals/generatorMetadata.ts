@@ -11,6 +11,7 @@ const COMMENT_FORMATS: [generator: string, ...patterns: RegExp[]][] = [
   ["ComfyUI", /"last_node_id"\s*:/, /"nodes"\s*:/],
   ["InvokeAI", /" -s \d+ -S \d+ -W \d+/],
   ["Midjourney", /\bJob ID: [\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/],
+  ["Apple Intelligence", /^Apple (Photos Clean Up|Photos Generative Edit|Image Playground)/],
   ["Grok", /^Signature: [A-Za-z\d+/]{64}/],
   ["AIGC label", /"Label\\?"\s*:/, /"ContentProducer\\?"\s*:/],
   [

@@ -3,7 +3,7 @@ import type { Photo } from "../readers/readPhoto";
 import type { Finding } from "../scoring";
 
 /** Both models must agree, because the face model also responds to pets and patterns. */
-const CLEAR_FACE_SCORES: PeopleScores = { face: 0.6, person: 0.4 };
+const CLEAR_FACE_SCORES: PeopleScores = { face: 0.6, person: 0.3 };
 /** Either model's hint is enough for a review, because a rejection turns a member away. */
 const POSSIBLE_PERSON_SCORES: PeopleScores = { face: 0.3, person: 0.2 };
 const SIDEWAYS_DEGREES = [90, 270];

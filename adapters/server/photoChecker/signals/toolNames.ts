@@ -38,18 +38,14 @@ export function findToolName(toolNames: string[], pattern: RegExp): string | und
 }
 
 const CREDIT_PREFIX = /^(?:made|created|generated|imagined|edited|processed) (?:with|by|using) /i;
-const VERSION_SUFFIX = /^[\s\d.v]*$/;
 
 /**
  * Returns the tool that one of `comments` credits, as in "Made with Google AI".
  * A caption that only mentions a tool does not count.
  */
 export function findCreditedTool(comments: string[], pattern: RegExp): string | undefined {
-  for (const comment of comments) {
-    const credit = comment.replace(CREDIT_PREFIX, "");
-    const match = pattern.exec(credit);
-    if (match?.index !== 0) continue;
-    if (credit !== comment || VERSION_SUFFIX.test(credit.slice(match[0].length))) return match[0];
-  }
-  return undefined;
+  return comments
+    .filter((comment) => CREDIT_PREFIX.test(comment))
+    .map((comment) => pattern.exec(comment.replace(CREDIT_PREFIX, "")))
+    .find((match) => match?.index === 0)?.[0];
 }

@@ -14,27 +14,25 @@ export async function loadDisplayP3Profile(): Promise<Buffer | undefined> {
 }
 
 /** Returns the body of the primary image's `colr` box of the given type. */
-function findColorBox(file: Buffer, colorType: "prof" | "nclx"): Buffer | undefined {
+function findColorBox(file: Buffer, colorType: "prof" | "rICC" | "nclx"): Buffer | undefined {
   return parsePrimaryProperties(file)
     .find(({ type, payload }) => type === "colr" && payload.toString("latin1", 0, 4) === colorType)
     ?.payload.subarray(4);
 }
 
-/** heic-decode applies no colour information. sharp applies an ICC profile, but no code points. */
-async function findUnappliedProfile(file: Buffer, format: "heic" | "avif") {
-  const iccProfile = findColorBox(file, "prof");
-  if (iccProfile) return format === "heic" ? iccProfile : undefined;
+/** HEIC and AVIF give their colour space as an ICC profile or as code points. */
+export async function readHeifProfile(file: Buffer): Promise<Buffer | undefined> {
+  const iccProfile = findColorBox(file, "prof") ?? findColorBox(file, "rICC");
+  if (iccProfile) return iccProfile;
   const primaries = findColorBox(file, "nclx")?.readUInt16BE(0);
   return primaries === DISPLAY_P3_PRIMARIES ? loadDisplayP3Profile() : undefined;
 }
 
-/** Converts `bitmap`, as decoded from `file`, to sRGB. */
-export async function convertHeifColors(
+/** Converts the pixels of `bitmap` from the RGB space of `iccProfile`, if any, to sRGB. */
+export async function convertToSrgb(
   bitmap: Bitmap,
-  file: Buffer,
-  format: "heic" | "avif",
+  iccProfile: Buffer | undefined,
 ): Promise<Bitmap> {
-  const iccProfile = await findUnappliedProfile(file, format);
   if (!iccProfile) return bitmap;
   // sharp takes an input profile only from a file, so the pixels pass through a tagged PNG.
   const png = await openBitmap(bitmap).png({ compressionLevel: 0 }).toBuffer();
