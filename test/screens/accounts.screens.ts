@@ -78,7 +78,12 @@ test("blocked people", async ({ server, openAs }) => {
   await pressButton(page, "Blocked people");
   await captureWithText(page, "No connection", "blocked-offline");
   await goOnline(page);
+  const pendingRoutes = [];
+  await page.route("**/listBlocks", (route) => pendingRoutes.push(route), { times: 1 });
   await pressButton(page, "Try again");
+  await expect.poll(() => pendingRoutes.length).toBe(1);
+  await captureScreen(page, "blocked-loading");
+  await pendingRoutes[0].continue();
   await captureWithText(page, "Nobody is blocked", "blocked-empty");
   await pressButton(page, "Back");
 
@@ -100,6 +105,8 @@ test("passkeys", async ({ server, openAs }) => {
   await captureWithText(page, "No passkeys yet", "passkeys-empty");
 
   await pressButton(page, "Add a passkey");
+  await expect(page.getByText("Passkey added.")).toBeVisible();
+  await expect(page.getByText("Passkey added.")).not.toBeInViewport();
   await captureWithText(page, "Web browser", "passkeys", ALL_SIZES);
   await pressButton(page, "Add a passkey");
   await captureWithText(page, "already has a passkey", "passkeys-duplicate");
@@ -121,6 +128,7 @@ test("sign-up at the code limit, with an expired ticket", async ({ server, openA
   await expect(page.getByText("When were you born?")).toBeVisible();
   await server.firestore.recursiveDelete(server.firestore.collection("signUpTickets"));
   await submitAgeAndTerms(page, "1996-05-14");
+  await expect(page.getByText("We've sent a few codes already.")).not.toBeInViewport();
   await captureWithText(page, "Get a new code", "age-terms-expired");
 });
 
