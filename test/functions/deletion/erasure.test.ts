@@ -60,6 +60,7 @@ describe.for([
     const paths = findInitialMemberPaths();
     expect(listRootNames(paths)).toEqual([
       "addresses",
+      "answers",
       "auth",
       "batches",
       "blocks",
@@ -70,7 +71,6 @@ describe.for([
       "media",
       "notificationChoices",
       "nudges",
-      "passes",
       "passkeyChallenges",
       "passkeys",
       "photoCleanups",
