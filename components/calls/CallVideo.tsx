@@ -14,10 +14,12 @@ export default function CallVideo({ call }: { call: LiveCallState }) {
         <VideoView stream={call.remoteStream} />
         <LinearGradient
           colors={[colors.callShade, colors.callShade, "transparent"]}
+          locations={[0, 0.3, 1]}
           style={[styles.edgeShade, { top: 0 }]}
         />
         <LinearGradient
           colors={["transparent", colors.callShade, colors.callShade]}
+          locations={[0, 0.7, 1]}
           style={[styles.edgeShade, { bottom: 0 }]}
         />
         {call.status === "reconnecting" && <View style={styles.shade} />}
@@ -36,5 +38,5 @@ export default function CallVideo({ call }: { call: LiveCallState }) {
 
 const styles = StyleSheet.create({
   shade: { position: "absolute", inset: 0, backgroundColor: colors.callShade },
-  edgeShade: { position: "absolute", width: "100%", height: "26%" },
+  edgeShade: { position: "absolute", width: "100%", height: "34%" },
 });

@@ -58,7 +58,7 @@ export default function EndedCall({ call, target, onSafetyPress }: EndedCallProp
     </>
   );
   return (
-    <Screen footer={footer}>
+    <Screen background="tint" footer={footer}>
       <EmptyState {...describeEnding(call.ending)}>
         {target?.matchId !== undefined && <NextStepButtons {...call} />}
       </EmptyState>

@@ -15,6 +15,7 @@ export default function RingingHeader({ name, avatarUrl, children }: RingingHead
   const { height } = useWindowDimensions();
   return (
     <View style={styles.header}>
+      <View style={styles.topSpacer} />
       <View style={styles.ring}>
         <Avatar url={avatarUrl} size={Math.round(height * AVATAR_HEIGHT_RATIO)} />
       </View>
@@ -29,12 +30,15 @@ export default function RingingHeader({ name, avatarUrl, children }: RingingHead
         {name}
       </AppText>
       {children}
+      <View style={styles.bottomSpacer} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  header: { flexGrow: 1, alignItems: "center" },
+  topSpacer: { flexGrow: 1 },
+  bottomSpacer: { flexGrow: 4 },
   ring: { padding: spacing.sm, borderRadius: radii.full, backgroundColor: colors.callControl },
   name: { alignSelf: "stretch", marginTop: spacing.lg, marginBottom: spacing.xs },
 });

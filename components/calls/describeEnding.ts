@@ -18,7 +18,7 @@ export function describeEnding(ending: CallEnding): EndingDescription {
         description:
           ending.durationMs === null
             ? "It ended before you could join."
-            : `You talked for ${formatCallDuration(ending.durationMs)}. Your camera and microphone are off.`,
+            : `It lasted ${formatCallDuration(ending.durationMs)}. Your camera and microphone are off.`,
       };
     case "unanswered":
       return {
