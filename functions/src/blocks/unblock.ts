@@ -32,7 +32,7 @@ export const unblock: Handler<"unblock"> = (dependencies, caller, { profileId })
     if (staysSeparated) return;
 
     transaction.delete(getSeparations(dependencies).doc(getSeparationId(user.id, owner.id)));
-    // Today's searches skipped the other person, so a short batch has to search again.
+    // Earlier searches skipped the other person, so a short batch has to search again.
     for (const batch of batches) {
       transaction.update(getBatches(dependencies).doc(batch.profileId), { search: null });
     }

@@ -2,7 +2,7 @@ import { BATCH_SIZE } from "../../../domain/limits";
 import type { ServerSettings } from "../interfaces";
 import { findEntry, getDailySeed, type BatchDocument, type BatchEntry } from "./batchDocument";
 import { getBandBetween, type MatchableProfile } from "./eligibility";
-import type { PoolProfile } from "./poolEntry";
+import { getDrawKey } from "./poolEntry";
 import { advanceCursor } from "./searchPool";
 import { shuffleBySeed } from "./seededRandom";
 
@@ -51,7 +51,7 @@ export function appendCandidates(
   settings: ServerSettings,
   viewer: MatchableProfile,
   batch: BatchDocument,
-  candidates: PoolProfile[],
+  candidates: MatchableProfile[],
 ): BatchDocument {
   const drawn = candidates
     .filter((candidate) => !findEntry(batch, candidate.id))
@@ -63,6 +63,6 @@ export function appendCandidates(
   return {
     ...batch,
     entries: [...batch.entries, ...shuffleBySeed(settings, getDailySeed(batch), added)],
-    cursor: advanceCursor(batch.cursor, lastDrawn),
+    cursor: advanceCursor(batch.cursor, getDrawKey(settings, lastDrawn.id)),
   };
 }

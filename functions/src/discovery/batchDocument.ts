@@ -1,6 +1,7 @@
 import { Timestamp } from "firebase-admin/firestore";
 import type { DistanceBand } from "../../../domain/bands";
 import { getNextDay } from "../../../domain/calendar";
+import { BATCH_SIZE } from "../../../domain/limits";
 import { DAY_MS } from "../../../domain/time";
 import { getCollection } from "../collections";
 import type { Dependencies } from "../dependencies";
@@ -35,10 +36,14 @@ export interface DrawCursor {
 
 export interface PoolSearch {
   criteriaHash: string;
-  /** The unread part of today's cycle through the draw keys. */
-  drawRanges: KeyRange[];
-  /** Profiles with a greater `changeKey` may have changed since the search read them. */
+  /** What remains to be read. Empty once the pool is exhausted. */
+  ranges: KeyRange[];
+  /** The search covers profile writes up to this `changeKey`. */
   changeKey: number;
+  /** The search covers birthdays up to this UTC date. */
+  utcDate: string;
+  /** People whom the search found on an earlier day and who were left unanswered. */
+  carriedOver: { profileId: string }[];
 }
 
 /** `batches/{profileId}`: a profile's latest daily batch. It names nudgers, so no client reads it. */
@@ -63,7 +68,16 @@ export function getDailySeed({ profileId, date }: Pick<BatchDocument, "profileId
   return `${profileId}/${date}`;
 }
 
-/** Returns `stored` until its day ends, and then an empty batch that keeps its cursor. */
+/** A short batch holds all that was left of the pool, so its search stays valid the next day. */
+function carrySearchOver({ search, entries }: BatchDocument): PoolSearch | null {
+  if (search === null || search.ranges.length > 0 || entries.length >= BATCH_SIZE) return null;
+  const unanswered = entries
+    .filter((entry) => !entry.isAnswered)
+    .map(({ profileId }) => ({ profileId }));
+  return { ...search, carriedOver: [...search.carriedOver, ...unanswered] };
+}
+
+/** Returns `stored` until its day ends, and then an empty batch that continues its draw. */
 export function resolveBatch(
   { clock, settings }: Dependencies,
   profileId: string,
@@ -80,7 +94,7 @@ export function resolveBatch(
     entries: [],
     nudgers: [],
     cursor: stored?.cursor ?? { drawKey, stride: 1 },
-    search: null,
+    search: stored ? carrySearchOver(stored) : null,
     expiresAt: Timestamp.fromMillis(endMs + RETENTION_MS),
   };
 }
@@ -93,8 +107,15 @@ export function hasUnansweredEntry(batch: BatchDocument | undefined, profileId: 
   return findEntry(batch, profileId)?.isAnswered === false;
 }
 
+/** Removes `profileId` from the nudgers of `batch`, and moves its card behind theirs. */
 export function removeNudger(batch: BatchDocument, profileId: string): BatchDocument {
-  return { ...batch, nudgers: batch.nudgers.filter((nudger) => nudger.profileId !== profileId) };
+  const entry = findEntry(batch, profileId);
+  const otherEntries = batch.entries.filter((other) => other !== entry);
+  return {
+    ...batch,
+    entries: entry ? [...otherEntries, { ...entry, isPrioritized: false }] : otherEntries,
+    nudgers: batch.nudgers.filter((nudger) => nudger.profileId !== profileId),
+  };
 }
 
 export function markAnswered(batch: BatchDocument, profileId: string): BatchDocument {

@@ -55,3 +55,12 @@ export function meetsMutualPreferences(
 ): boolean {
   return meetsPreferences(profile, other, nowMs) && meetsPreferences(other, profile, nowMs);
 }
+
+/** True if `candidate`, who shares the viewer's mode, can be drawn unless answered or blocked. */
+export function isEligible(
+  viewer: MatchableProfile,
+  candidate: MatchableProfile,
+  nowMs: number,
+): boolean {
+  return candidate.visible && meetsMutualPreferences(viewer, candidate, nowMs);
+}

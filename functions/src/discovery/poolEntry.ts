@@ -4,6 +4,7 @@ import { MAX_DISTANCE_KM } from "../../../domain/limits";
 import type { Mode } from "../../../domain/modes";
 import { MINUTE_MS } from "../../../domain/time";
 import type { Dependencies } from "../dependencies";
+import type { ServerSettings } from "../interfaces";
 import { isVisible, type MatchableProfile } from "./eligibility";
 import { getCell, getFilterBox, listCoveringCells, type BoundingBox } from "./grid";
 import { getSeededFraction } from "./seededRandom";
@@ -50,6 +51,10 @@ function formatPartition(
   return [mode, candidateGender, viewerGender, grid.cellKm, cell].join(":");
 }
 
+export function getDrawKey(settings: ServerSettings, profileId: string): number {
+  return getSeededFraction(settings, profileId);
+}
+
 export function getEpochMinute(timeMs: number): number {
   return Math.floor(timeMs / MINUTE_MS);
 }
@@ -81,7 +86,7 @@ export function buildPoolEntry(
   profile: ProfileDocument,
 ): PoolEntry | null {
   if (!isVisible(profile)) return null;
-  const drawKey = getSeededFraction(settings, profile.id);
+  const drawKey = getDrawKey(settings, profile.id);
   return {
     ...getFilterBox(profile.position, profile.maxDistanceKm),
     partitions: listCandidatePartitions(profile),

@@ -13,6 +13,8 @@ export interface KeyRange {
   field: "drawKey" | "changeKey";
   after: number;
   until: number;
+  /** Narrows the range to later birth dates. */
+  bornAfter?: string;
 }
 
 /**
@@ -29,11 +31,12 @@ export function buildPoolQuery(
   const today = getLocalDate(clock.now(), "UTC");
   const age = getMatchingAge(viewer, clock.now());
   const box = getFilterBox(position, viewer.maxDistanceKm);
+  const latestOverageBirthDate = ageMax === MAX_AGE ? "" : getLatestBirthDate(ageMax + 1, today);
   return getCollection<PoolProfile>(firestore, collections.profiles.path)
     .where("pool.partitions", "array-contains-any", listViewerPartitions(viewer))
     .where("ageMax", ">=", age)
     .where("ageMin", "<=", age)
-    .where("birthDate", ">", ageMax === MAX_AGE ? "" : getLatestBirthDate(ageMax + 1, today))
+    .where("birthDate", ">", range.bornAfter ?? latestOverageBirthDate)
     .where("birthDate", "<=", ageMin === MIN_AGE ? today : getLatestBirthDate(ageMin, today))
     .where("pool.east", ">=", position.lng)
     .where("pool.north", ">=", position.lat)

@@ -1,5 +1,5 @@
 import type { Dependencies } from "../dependencies";
-import { meetsMutualPreferences, type MatchableProfile } from "./eligibility";
+import { isEligible, type MatchableProfile } from "./eligibility";
 import { filterDrawable } from "./exclusions";
 import type { PoolProfile } from "./poolEntry";
 import { buildPoolQuery, type KeyRange } from "./poolQuery";
@@ -7,10 +7,12 @@ import { buildPoolQuery, type KeyRange } from "./poolQuery";
 /** Leaves a batch after the usual losses: the corners of the distance box, and answered people. */
 export const FIRST_PAGE_SIZE = 18;
 /** The profile, an answer and a separation. */
-const MAX_READS_PER_PROFILE = 3;
+export const MAX_READS_PER_PROFILE = 3;
 
-export interface ScanRequest {
-  viewer: MatchableProfile;
+interface ScanRequest {
+  ranges: KeyRange[];
+  /** The fraction of a page that the first round trip also reads from the second range. */
+  prefetchFraction: number;
   skippedProfileIds: string[];
   targetCount: number;
   readLimit: number;
@@ -56,13 +58,12 @@ async function readPage(
 /**
  * Reads `ranges` in pages of doubling size and returns, in key order, the candidates that `viewer`
  * can be shown. Stops after the page that reaches `targetCount`, or before it can exceed
- * `readLimit`. The first round trip also reads `prefetchFraction` of a page from the second range.
+ * `readLimit`.
  */
 export async function scanPool(
   dependencies: Dependencies,
-  { viewer, skippedProfileIds, targetCount, readLimit }: ScanRequest,
-  ranges: KeyRange[],
-  prefetchFraction = 0,
+  viewer: MatchableProfile,
+  { ranges, prefetchFraction, skippedProfileIds, targetCount, readLimit }: ScanRequest,
 ) {
   const nowMs = dependencies.clock.now();
   const candidates: PoolProfile[] = [];
@@ -77,7 +78,7 @@ export async function scanPool(
   while (candidates.length < targetCount && remainingRanges.length > 0 && pageSize > 0) {
     const page = await readPage(dependencies, viewer, remainingRanges, [pageSize, prefetchSize]);
     const eligible = page.profiles.filter(
-      (profile) => !seenIds.has(profile.id) && meetsMutualPreferences(viewer, profile, nowMs),
+      (profile) => !seenIds.has(profile.id) && isEligible(viewer, profile, nowMs),
     );
     for (const profile of eligible) seenIds.add(profile.id);
     candidates.push(...(await filterDrawable(dependencies, viewer, eligible)));

@@ -7,7 +7,7 @@ import {
   type NudgeSnapshot,
 } from "../nudges/evaluateNudges";
 import { findEntry, getDailySeed, type BatchDocument, type Nudger } from "./batchDocument";
-import { meetsMutualPreferences, type MatchableProfile } from "./eligibility";
+import { isEligible, type MatchableProfile } from "./eligibility";
 import { readMatchableProfiles } from "./readMatchableProfiles";
 import { shuffleBySeed } from "./seededRandom";
 import type { BatchContext } from "./updateBatch";
@@ -40,10 +40,7 @@ function filterCandidates(
   senders: MatchableProfile[],
 ): MatchableProfile[] {
   return senders.filter(
-    (sender) =>
-      sender.visible &&
-      !findEntry(batch, sender.id) &&
-      meetsMutualPreferences(viewer, sender, clock.now()),
+    (sender) => !findEntry(batch, sender.id) && isEligible(viewer, sender, clock.now()),
   );
 }
 

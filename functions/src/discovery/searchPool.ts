@@ -1,11 +1,15 @@
+import { getLatestBirthDate } from "../../../domain/ages";
 import { getLocalDate } from "../../../domain/calendar";
 import { BATCH_SIZE } from "../../../domain/limits";
 import type { Dependencies } from "../dependencies";
 import { computeKeyedHash } from "../keyedHash";
 import type { BatchDocument, DrawCursor, PoolSearch } from "./batchDocument";
-import type { MatchableProfile } from "./eligibility";
-import { getEpochMinute, type PoolProfile } from "./poolEntry";
-import { scanPool, type ScanRequest } from "./scanPool";
+import { getMatchingAge, isEligible, type MatchableProfile } from "./eligibility";
+import { filterDrawable } from "./exclusions";
+import { getEpochMinute } from "./poolEntry";
+import type { KeyRange } from "./poolQuery";
+import { readMatchableProfiles } from "./readMatchableProfiles";
+import { MAX_READS_PER_PROFILE, scanPool } from "./scanPool";
 
 /** A `changeKey` is computed before its transaction commits, which can take 270 seconds. */
 const COMMIT_DELAY_MINUTES = 5;
@@ -14,47 +18,54 @@ const STRIDES_PER_PAGE = 3;
 
 export interface PoolResult {
   /** In draw order. There can be more than the batch has room for. */
-  candidates: PoolProfile[];
+  candidates: MatchableProfile[];
   search: PoolSearch | null;
   hasMore: boolean;
 }
 
-/** Hashes everything on the viewer's side that decides who is eligible. Ages follow the UTC date. */
+/** Hashes everything on the viewer's side that decides who is eligible. */
 function hashCriteria({ settings, clock }: Dependencies, viewer: MatchableProfile): string {
   const { gender, interestedIn, ageMin, ageMax, maxDistanceKm, position } = viewer;
-  const today = getLocalDate(clock.now(), "UTC");
-  const criteria = [
-    gender,
-    interestedIn,
-    ageMin,
-    ageMax,
-    maxDistanceKm,
-    position.lat,
-    position.lng,
+  const attributes = [gender, getMatchingAge(viewer, clock.now()), position.lat, position.lng];
+  const preferences = [interestedIn, ageMin, ageMax, maxDistanceKm];
+  return computeKeyedHash(settings, "criteria", JSON.stringify([attributes, preferences]));
+}
+
+/** One cycle through all draw keys, starting at `cursor`. */
+function listCycleRanges(cursor: DrawCursor): KeyRange[] {
+  return [
+    { field: "drawKey", after: cursor.drawKey, until: Infinity },
+    { field: "drawKey", after: -Infinity, until: cursor.drawKey },
   ];
-  return computeKeyedHash(settings, "criteria", JSON.stringify([today, criteria]));
 }
 
-/** Returns a `changeKey` below that of every profile write that has yet to commit. */
-function getCommittedChangeKey({ clock }: Dependencies): number {
-  return getEpochMinute(clock.now()) - COMMIT_DELAY_MINUTES;
+/** Those who can have become eligible since `search`: by a write, or by reaching `ageMin`. */
+function listUpdateRanges(search: PoolSearch, ageMin: number, utcDate: string): KeyRange[] {
+  const written: KeyRange = { field: "changeKey", after: search.changeKey, until: Infinity };
+  if (search.utcDate === utcDate) return [written];
+  const bornAfter = getLatestBirthDate(ageMin, search.utcDate);
+  return [written, { field: "drawKey", after: -Infinity, until: Infinity, bornAfter }];
 }
 
-/** Returns the search of `batch`, or a new one if there is none for the viewer's criteria. */
-function resolveSearch(
+/** Returns the next step: a new cycle, the rest of a search, or the updates since it ended. */
+function planSearch(
   dependencies: Dependencies,
   viewer: MatchableProfile,
   { search, cursor }: BatchDocument,
 ): PoolSearch {
+  const nowMs = dependencies.clock.now();
   const criteriaHash = hashCriteria(dependencies, viewer);
-  if (search?.criteriaHash === criteriaHash) return search;
+  const changeKey = getEpochMinute(nowMs) - COMMIT_DELAY_MINUTES;
+  const utcDate = getLocalDate(nowMs, "UTC");
+  if (search?.criteriaHash !== criteriaHash) {
+    return { criteriaHash, changeKey, utcDate, ranges: listCycleRanges(cursor), carriedOver: [] };
+  }
+  if (search.ranges.length > 0) return search;
   return {
-    criteriaHash,
-    drawRanges: [
-      { field: "drawKey", after: cursor.drawKey, until: Infinity },
-      { field: "drawKey", after: -Infinity, until: cursor.drawKey },
-    ],
-    changeKey: getCommittedChangeKey(dependencies),
+    ...search,
+    changeKey,
+    utcDate,
+    ranges: listUpdateRanges(search, viewer.ageMin, utcDate),
   };
 }
 
@@ -64,25 +75,21 @@ function estimateWrappedFraction({ drawKey, stride }: DrawCursor): number {
   return Math.max(0, drawKey + pageSpan - 1) / pageSpan;
 }
 
-async function searchChanges(
+async function readCarriedOver(
   dependencies: Dependencies,
-  request: ScanRequest,
+  viewer: MatchableProfile,
   search: PoolSearch,
-): Promise<PoolResult> {
-  const committedKey = getCommittedChangeKey(dependencies);
-  const { candidates, remainingRanges, scannedCount } = await scanPool(dependencies, request, [
-    { field: "changeKey", after: search.changeKey, until: Infinity },
-  ]);
-  // Leaving the search as it is saves a write.
-  if (scannedCount === 0) return { candidates, search, hasMore: false };
-
-  const changeKey = remainingRanges[0]?.after ?? committedKey;
-  return { candidates, search: { ...search, changeKey }, hasMore: remainingRanges.length > 0 };
+): Promise<MatchableProfile[]> {
+  const profiles = await readMatchableProfiles(dependencies, search.carriedOver);
+  const eligible = profiles.filter((profile) =>
+    isEligible(viewer, profile, dependencies.clock.now()),
+  );
+  return filterDrawable(dependencies, viewer, eligible);
 }
 
 /**
  * Finds candidates for the free slots of `batch`. The search makes one cycle through the draw
- * keys from the cursor. If the batch is still short, later visits read only changed profiles.
+ * keys from the cursor. If that exhausts the pool, later visits read only what has changed.
  */
 export async function searchPool(
   dependencies: Dependencies,
@@ -93,23 +100,31 @@ export async function searchPool(
   const targetCount = BATCH_SIZE - batch.entries.length;
   if (targetCount <= 0) return { candidates: [], search: batch.search, hasMore: false };
 
-  const search = resolveSearch(dependencies, viewer, batch);
-  const skippedProfileIds = [viewer.id, ...batch.entries.map((entry) => entry.profileId)];
-  const request = { viewer, skippedProfileIds, targetCount, readLimit };
-  if (search.drawRanges.length === 0) return searchChanges(dependencies, request, search);
+  const search = planSearch(dependencies, viewer, batch);
+  const isUpdate = search.ranges[0]?.field === "changeKey";
+  const known = [...batch.entries, ...search.carriedOver];
+  const [carriedOver, { candidates, remainingRanges, scannedCount }] = await Promise.all([
+    readCarriedOver(dependencies, viewer, search),
+    scanPool(dependencies, viewer, {
+      ranges: search.ranges,
+      prefetchFraction: isUpdate ? 1 : estimateWrappedFraction(batch.cursor),
+      skippedProfileIds: [viewer.id, ...known.map(({ profileId }) => profileId)],
+      targetCount,
+      readLimit: readLimit - MAX_READS_PER_PROFILE * search.carriedOver.length,
+    }),
+  ]);
 
-  const wrappedFraction = estimateWrappedFraction(batch.cursor);
-  const scan = await scanPool(dependencies, request, search.drawRanges, wrappedFraction);
+  // If no profile has changed, keeping the stored key saves a write.
+  const { changeKey } = isUpdate && scannedCount === 0 ? (batch.search ?? search) : search;
   return {
-    candidates: scan.candidates,
-    search: { ...search, drawRanges: scan.remainingRanges },
-    hasMore: scan.remainingRanges.length > 0,
+    candidates: [...carriedOver, ...candidates],
+    search: { ...search, changeKey, ranges: remainingRanges, carriedOver: [] },
+    hasMore: remainingRanges.length > 0,
   };
 }
 
-/** Moves `cursor` to `lastDrawn`, where the next day's search starts. */
-export function advanceCursor(cursor: DrawCursor, lastDrawn: PoolProfile): DrawCursor {
-  const { drawKey } = lastDrawn.pool;
+/** Moves `cursor` to the `drawKey` of the last person drawn, where the next cycle starts. */
+export function advanceCursor(cursor: DrawCursor, drawKey: number): DrawCursor {
   const distance = drawKey - cursor.drawKey;
   return { drawKey, stride: distance > 0 ? distance : distance + 1 };
 }
