@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { GENDERS } from "../../domain/genders";
 import { buildUser } from "../../functions/src/accounts/buildUser";
 import { getTimestamp } from "../../functions/src/dependencies";
 import { getAnswerId, getAnswers } from "../../functions/src/nudges/nudgeDocuments";
 import { buildEmptyProfile } from "../../functions/src/profiles/buildEmptyProfile";
 import { writeProfile } from "../../functions/src/profiles/writeProfile";
+import { LISBON } from "./positions";
 
 const ITEMS_PER_COMMIT = 250;
 
@@ -13,11 +13,11 @@ const DEFAULT_MEMBER = {
   mode: "relationship",
   birthDate: "1996-05-14",
   timeZone: "UTC",
-  position: { lat: 38.72, lng: -9.14 },
+  position: LISBON,
   displayName: "Maya",
   bio: "Runs slowly, reads quickly, and knows where to find the best custard tart in town.",
   gender: "woman",
-  interestedIn: [...GENDERS],
+  interestedIn: ["woman"],
   ageMin: 18,
   ageMax: 99,
   maxDistanceKm: 50,

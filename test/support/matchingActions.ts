@@ -1,4 +1,5 @@
 import { insertNudge } from "../../dev/samples/insertNudge";
+import { getErrorCode } from "../../domain/errors";
 
 export function listProfileIds(items) {
   return items.map((item) => item.profileId);
@@ -32,15 +33,27 @@ export async function insertNudges(backend, senders, recipient) {
   );
 }
 
-/** Matches two members through their Nudges and returns the match id. */
-export async function matchMembers(backend, member, otherMember) {
-  await insertNudge(backend.dependencies, member.profileId, otherMember.profileId);
-  return insertNudge(backend.dependencies, otherMember.profileId, member.profileId);
+/** Stores two members and matches them through their Nudges. */
+export async function insertMatchedPair(backend) {
+  const [maya, ines] = await Promise.all(
+    ["Maya", "Inês"].map((displayName) => backend.createMember({ displayName })),
+  );
+  await insertNudge(backend.dependencies, maya.profileId, ines.profileId);
+  const matchId = await insertNudge(backend.dependencies, ines.profileId, maya.profileId);
+  return { maya, ines, matchId };
 }
 
-/** Saves the profile of a member from `insertMembers` with `changes`. */
-export function editProfile(backend, member, changes) {
-  const details = { ...member, ...changes };
+/** Resolves to "ok" or to the error code of `call`. */
+export function getOutcome(call) {
+  return call.then(() => "ok", getErrorCode);
+}
+
+export function moveMember(backend, member, position) {
+  return backend.callAs(member, "saveLocation", { ...position, source: "gps" });
+}
+
+export async function editProfile(backend, member, changes) {
+  const details = { ...(await backend.readProfile(member)), ...changes };
   return backend.callAs(member, "saveProfile", { profileId: member.profileId, details });
 }
 
