@@ -9,5 +9,8 @@ export const LOOPBACK_ENVIRONMENT = {
   GCE_METADATA_HOST: `${LOOPBACK_HOST}:9`,
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
+  // Stops Expo from announcing itself on the local network and downloading its debugger.
+  EXPO_UNSTABLE_HEADLESS: "1",
+  NO_UPDATE_NOTIFIER: "1",
   npm_config_offline: "true",
 };

@@ -5,18 +5,19 @@ import { startTestStack } from "./launcher/testStack";
 interface Suite {
   command: string;
   args: string[];
-  needsBrowser: boolean;
+  requires: "nothing" | "emulators" | "browser";
 }
 
 const SUITES: Record<string, Suite> = {
-  server: { command: "vitest", args: ["run", "--project=!release"], needsBrowser: false },
-  browser: { command: "playwright", args: ["test", "--project=browser"], needsBrowser: true },
-  screens: { command: "playwright", args: ["test", "--project=screens"], needsBrowser: true },
-  chromium: { command: "playwright", args: ["test"], needsBrowser: true },
-  release: { command: "vitest", args: ["run", "--project=release"], needsBrowser: false },
+  server: { command: "vitest", args: ["run", "--project=!release"], requires: "emulators" },
+  components: { command: "jest", args: [], requires: "nothing" },
+  browser: { command: "playwright", args: ["test", "--project=browser"], requires: "browser" },
+  screens: { command: "playwright", args: ["test", "--project=screens"], requires: "browser" },
+  chromium: { command: "playwright", args: ["test"], requires: "browser" },
+  release: { command: "vitest", args: ["run", "--project=release"], requires: "emulators" },
 };
 
-const DEFAULT_SUITE_NAMES = ["server", "browser"];
+const DEFAULT_SUITE_NAMES = ["server", "components", "browser"];
 
 function getSuite(name: string) {
   const suite = SUITES[name];
@@ -28,8 +29,10 @@ function getSuite(name: string) {
 void runLauncher(async (registerService) => {
   const [suiteName, ...runnerArguments] = process.argv.slice(2);
   const suites = (suiteName ? [suiteName] : DEFAULT_SUITE_NAMES).map(getSuite);
-  const needsBrowser = suites.some((suite) => suite.needsBrowser);
-  await startTestStack(registerService, { needsBrowser });
+  if (suites.some(({ requires }) => requires !== "nothing")) {
+    const needsBrowser = suites.some(({ requires }) => requires === "browser");
+    await startTestStack(registerService, { needsBrowser });
+  }
 
   const failedNames: string[] = [];
   for (const { name, command, args } of suites) {

@@ -1,5 +1,4 @@
 import { createServer } from "node:http";
-import { parseArgs } from "node:util";
 import { initializeApp } from "firebase-admin/app";
 import { createDependencies } from "../functions/src/dependencies";
 import { resolveFromRoot } from "../scripts/paths";
@@ -18,13 +17,17 @@ import { createStandIns } from "./server/standIns";
 import { prepareStateDirectory } from "./server/statePaths";
 
 void runLauncher(async (registerService) => {
-  const { real } = parseArgs({ options: { real: { type: "boolean", default: false } } }).values;
+  const flags = process.argv.slice(2);
+  if (flags.some((flag) => flag !== "--real")) {
+    throw new LaunchError("Usage: npm run dev [-- --real]");
+  }
+  const usesRealAdapters = flags.includes("--real");
   requireEmulatorPrograms();
   await requireFreePorts(STACK_PORTS);
   console.log("Starting the emulators and bundling the app…");
 
   const paths = prepareStateDirectory(resolveFromRoot(".dev"));
-  writeCheckerMode(paths.checkerMode, real ? "real" : "0.1");
+  writeCheckerMode(paths.checkerMode, usesRealAdapters ? "real" : "0.1");
   const dependencies = createDependencies(
     initializeApp({ projectId: PROJECT_ID }),
     createStandIns(paths),
@@ -40,11 +43,11 @@ void runLauncher(async (registerService) => {
   );
   emulators.onOutputLine(printFunctionLog);
   const metro = registerService(
-    startMetro({ EXPO_PUBLIC_CALL_TRANSPORT: real ? "webrtc" : "loopback" }),
+    startMetro({ EXPO_PUBLIC_CALL_TRANSPORT: usesRealAdapters ? "webrtc" : "loopback" }),
   );
   await Promise.all([emulators.ready.then(() => seedSamples(dependencies)), metro.ready]);
 
-  printInstructions(real);
+  printInstructions(usesRealAdapters);
   printSignInCodes(paths.mail);
   await Promise.race([emulators.exitCode, metro.exitCode]);
   throw new LaunchError(`Expo or the emulators stopped: see above and ${EMULATOR_LOG_PATH}.`);
