@@ -13,6 +13,9 @@ function getCopyName(files: string[], index: number): string {
   return occurrence === 1 ? `${names[index]}.webp` : `${names[index]}.${occurrence}.webp`;
 }
 
+// libheif reports a damaged file with `console.log`, and stdout must hold only JSON lines.
+console.log = console.error;
+
 runCommand(async () => {
   const { values, positionals: files } = parseArgs({
     options: { out: { type: "string" } },
@@ -29,6 +32,6 @@ runCommand(async () => {
     if (outputDirectory && copies) {
       await writeFile(path.join(outputDirectory, getCopyName(files, index)), copies.full);
     }
-    console.log(JSON.stringify({ file, verdict, score, reasons, ms }));
+    process.stdout.write(`${JSON.stringify({ file, verdict, score, reasons, ms })}\n`);
   }
 });

@@ -4,6 +4,7 @@ import { encodeUint16, joinBytes } from "./bytes";
 import {
   buildExif,
   buildSamsungTrailer,
+  buildXmp,
   CAPTURE_EPOCH_MS,
   CAPTURE_TIME,
   type ExifFields,
@@ -26,16 +27,18 @@ export interface Camera {
   exif: ExifFields;
   encoder: Encoder;
   thumbnailEncoder: Encoder;
+  xmp?: string;
   trailer?: Buffer;
 }
 
-const APP1 = 0xe1;
+export const APP1 = 0xe1;
 const JFIF_HEADER = "JFIF\0\x01\x01\0\0\x01\0\x01\0\0";
 /** Longer than any test picture, so that the scan needs no restart markers. */
 const RESTART_INTERVAL = 0xffff;
 const CUSTOM_TABLES: Encoder = { hasCustomTables: true };
 const HARDWARE: Encoder = { ...CUSTOM_TABLES, hasPackedTables: true };
 const HDR_PLUS: Encoder = { tablePrefix: "03030402050101040401010404040103" };
+const HDR_PLUS_XMP = buildXmp("<xmpNote:HasExtendedXMP>1E61</xmpNote:HasExtendedXMP>");
 const HDR_PLUS_EXIF = { make: "Google", software: "HDR+ 1.0.839895461zd" };
 
 export const IPHONE_EXIF = {
@@ -54,18 +57,15 @@ export const CAMERAS = {
     encoder: { ...HARDWARE, hasRestartInterval: true },
     thumbnailEncoder: HARDWARE,
   },
-  pixel2: {
-    exif: { ...HDR_PLUS_EXIF, model: "Pixel 2", makerNote: "HDRP" },
-    encoder: { quality: 95, hasJfifHeader: true },
-    thumbnailEncoder: { quality: 60, hasJfifHeader: true },
-  },
   pixel9: {
     exif: { ...HDR_PLUS_EXIF, model: "Pixel 9" },
+    xmp: HDR_PLUS_XMP,
     encoder: { ...HDR_PLUS, hasPackedTables: true },
     thumbnailEncoder: { ...CUSTOM_TABLES, hasJfifHeader: true },
   },
   pixel10: {
     exif: { ...HDR_PLUS_EXIF, model: "Pixel 10 Pro" },
+    xmp: HDR_PLUS_XMP,
     encoder: { ...HDR_PLUS, hasJfifHeader: true },
     thumbnailEncoder: { ...CUSTOM_TABLES, hasJfifHeader: true },
   },
@@ -109,7 +109,7 @@ export function prependExif(file: Buffer, fields: ExifFields): Buffer {
   return prependSegment(file, APP1, buildExif(fields));
 }
 
-function prependXmp(file: Buffer, xmp: string): Buffer {
+export function prependXmp(file: Buffer, xmp: string): Buffer {
   return prependSegment(file, APP1, Buffer.from(`http://ns.adobe.com/xap/1.0/\0${xmp}`));
 }
 
@@ -143,13 +143,12 @@ export async function encodeJpeg(image: Sharp, encoder: Encoder = {}): Promise<B
 interface Changes extends Partial<Camera> {
   picture?: Sharp;
   thumbnail?: Sharp;
-  xmp?: string;
 }
 
 /** Builds a portrait as `camera` would write it, apart from `changes`. */
 export async function buildCameraJpeg(camera: Camera, changes: Changes = {}): Promise<Buffer> {
-  const { encoder, thumbnailEncoder, trailer } = { ...camera, ...changes };
-  const { picture = drawScene("portrait"), thumbnail = picture.clone().resize(120), xmp } = changes;
+  const { encoder, thumbnailEncoder, xmp, trailer } = { ...camera, ...changes };
+  const { picture = drawScene("portrait"), thumbnail = picture.clone().resize(120) } = changes;
   const image = await encodeJpeg(picture, encoder);
   const file = prependExif(xmp ? prependXmp(image, xmp) : image, {
     ...PICTURE_SIZE,

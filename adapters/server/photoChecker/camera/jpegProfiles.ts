@@ -1,5 +1,6 @@
 import type { JpegEncoding } from "../readers/jpegEncoding";
 import type { PhotoMetadata } from "../readers/metadata";
+import { readXmpValues } from "../readers/xmp";
 import type { MakerFamily } from "./makerFamily";
 
 interface JpegEvidence extends PhotoMetadata {
@@ -20,23 +21,18 @@ function isAppleJpeg({ image, thumbnail, camera }: JpegEvidence): boolean {
   );
 }
 
-/** HDR+ uses its own tables with either encoder. Ports of the app run on other phones. */
-function isHdrPlusJpeg({ image, thumbnail, camera }: JpegEvidence): boolean {
+/**
+ * Google's camera app, which has ports to other phones, keeps its maker note in extended XMP.
+ * It gives its own tables to either the hardware encoder or libjpeg, whose JFIF header follows EXIF.
+ */
+function isHdrPlusJpeg({ image, thumbnail, camera, xmp }: JpegEvidence): boolean {
   return (
     camera.software.startsWith("HDR+") &&
+    readXmpValues(xmp, "HasExtendedXMP").length > 0 &&
+    (image.tableLayout === "packed" || image.appIdentifiers.includes("JFIF")) &&
     image.luminanceTable.startsWith(HDR_PLUS_TABLE_PREFIX) &&
     thumbnail.libjpegQuality === null &&
     thumbnail.luminanceTable !== image.luminanceTable
-  );
-}
-
-/** Before Pixel 3, HDR+ used libjpeg's tables and put EXIF in front of the JFIF header. */
-function isEarlyHdrPlusJpeg({ image, thumbnail, camera }: JpegEvidence): boolean {
-  return (
-    camera.makerNoteHeader.startsWith("HDRP") &&
-    image.appIdentifiers.includes("JFIF") &&
-    image.libjpegQuality === 95 &&
-    thumbnail.libjpegQuality === 60
   );
 }
 
@@ -51,17 +47,6 @@ function isGalaxyJpeg({ image, thumbnail, samsungTrailer }: JpegEvidence): boole
 function isRestartMarkerJpeg({ image, thumbnail, camera }: JpegEvidence): boolean {
   const hasVendorTables = image.libjpegQuality === null && camera.makerNoteHeader !== "";
   return image.hasRestartInterval && (hasVendorTables || thumbnail.hasRestartInterval);
-}
-
-/** MediaTek's camera gives a JFIF header and 4:2:2 sampling to the thumbnail only. */
-function isMediaTekJpeg({ image, thumbnail, camera }: JpegEvidence): boolean {
-  return (
-    camera.software.startsWith("MediaTek Camera") &&
-    !image.appIdentifiers.includes("JFIF") &&
-    image.subsampling === "4:2:0" &&
-    thumbnail.appIdentifiers.includes("JFIF") &&
-    thumbnail.subsampling === "4:2:2"
-  );
 }
 
 /** A hardware encoder wrote both images. Libraries that pack their tables add a JFIF header. */
@@ -81,9 +66,9 @@ function isDedicatedCameraJpeg(evidence: JpegEvidence): boolean {
 
 const PROFILES: Record<MakerFamily, ((evidence: JpegEvidence) => boolean)[]> = {
   apple: [isAppleJpeg],
-  google: [isHdrPlusJpeg, isEarlyHdrPlusJpeg],
+  google: [isHdrPlusJpeg],
   samsung: [isGalaxyJpeg, isHardwareJpeg, isHdrPlusJpeg],
-  android: [isHardwareJpeg, isRestartMarkerJpeg, isMediaTekJpeg, isHdrPlusJpeg],
+  android: [isHardwareJpeg, isRestartMarkerJpeg, isHdrPlusJpeg],
   other: [isDedicatedCameraJpeg],
 };
 

@@ -1,4 +1,5 @@
 import { tensor4d } from "@tensorflow/tfjs-core";
+import type { Human } from "@vladmandic/human";
 import { type Bitmap, openBitmap } from "../../../../functions/src/images/bitmap";
 import { loadHuman } from "./loadHuman";
 
@@ -13,12 +14,11 @@ const INPUT_SIDE_PIXELS = 512;
 /** The landmark model has to agree that a detected box holds a face. */
 const MIN_LANDMARK_SCORE = 0.8;
 
-let humanPromise: ReturnType<typeof loadHuman> | undefined;
+let human: Human | undefined;
 let previousDetection: Promise<unknown> = Promise.resolve();
 
 async function runModels(pixels: Buffer): Promise<PeopleScores> {
-  humanPromise ??= loadHuman();
-  const human = await humanPromise;
+  human ??= await loadHuman();
   const input = tensor4d(pixels, [1, INPUT_SIDE_PIXELS, INPUT_SIDE_PIXELS, 3], "float32");
   try {
     const { face, object, error } = await human.detect(input);

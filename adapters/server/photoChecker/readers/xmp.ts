@@ -1,7 +1,17 @@
 import sharp from "sharp";
+import { parseJpeg } from "../../../../functions/src/images/containers/jpeg";
 import type { ImageFormat } from "../../../../functions/src/images/imageFormat";
 
 const MAX_PACKET_COUNT = 32;
+const JPEG_XMP_IDENTIFIER = "http://ns.adobe.com/xap/1.0/\0";
+
+/** sharp returns no XMP for a Pixel's JPEG, which also has extended XMP and a gain map. */
+function readJpegPackets(file: Buffer): string[] {
+  const { length } = JPEG_XMP_IDENTIFIER;
+  return parseJpeg(file)
+    .segments.filter(({ payload }) => payload.toString("latin1", 0, length) === JPEG_XMP_IDENTIFIER)
+    .map(({ payload }) => payload.toString("utf8", length));
+}
 
 /** A HEIC stores XMP as plain text, with one packet for each of its images. */
 function scanForPackets(file: Buffer): string[] {
@@ -18,6 +28,7 @@ function scanForPackets(file: Buffer): string[] {
 
 /** Returns the file's XMP. ExifReader would miss it in a compressed PNG chunk. */
 export async function readXmp(file: Buffer, format: ImageFormat): Promise<string> {
+  if (format === "jpeg") return readJpegPackets(file).join("\n");
   if (format === "heic") return scanForPackets(file).join("\n");
   const { xmp } = await sharp(file, { failOn: "error" }).metadata();
   return xmp?.toString() ?? "";

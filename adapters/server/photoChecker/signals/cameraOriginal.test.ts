@@ -31,12 +31,9 @@ describe.each(Object.entries(CAMERAS))("a JPEG with the EXIF of %s", (_, camera)
     );
   });
 
-  it("fails when the camera's tables were copied and the thumbnail was regenerated", async () => {
-    const { quality, tablePrefix, hasCustomTables } = camera.encoder;
-    const file = buildCameraJpeg(camera, {
-      encoder: { quality, tablePrefix, hasCustomTables },
-      thumbnailEncoder: {},
-    });
+  it("fails when libjpeg encoded it with the camera's own tables", async () => {
+    const { tablePrefix, hasCustomTables } = camera.encoder;
+    const file = buildCameraJpeg(camera, { encoder: { tablePrefix, hasCustomTables } });
     await expectFinding(file, "camera_unconfirmed");
   });
 });
@@ -106,7 +103,7 @@ describe("contradictions", () => {
   it("passes when the announced gain map follows the image", async () => {
     const trailer = await encodeJpeg(drawScene("portrait").resize(120));
     await expectFinding(
-      buildCameraJpeg(CAMERAS.pixel9, { xmp: gainMapXmp, trailer }),
+      buildCameraJpeg(CAMERAS.oneplus, { xmp: gainMapXmp, trailer }),
       "camera_original",
     );
   });

@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 import { buildHeic } from "../../../../test/support/images/heic";
+import { APP1, prependSegment, prependXmp } from "../../../../test/support/images/jpeg";
 import { buildXmp, getSourceTypeUri } from "../../../../test/support/images/metadata";
 import { drawSolidColor } from "../../../../test/support/images/pictures";
 import { readPhoto } from "../readers/readPhoto";
@@ -22,6 +23,14 @@ async function checkXmp(properties, format = "jpeg") {
 
 it.each(["jpeg", "png", "webp", "avif"])("finds an AI source type in a %s", async (format) => {
   expect(await checkXmp(buildProperty("trainedAlgorithmicMedia"), format)).toEqual(AI_FINDINGS);
+});
+
+it("finds a generative edit in a JPEG with extended XMP and a gain map", async () => {
+  const image = await drawSolidColor(320, 320).withGainMap().jpeg().toBuffer();
+  const extension = Buffer.from("http://ns.adobe.com/xmp/extension/".padEnd(80, "\0"));
+  const xmp = buildXmp(buildProperty("compositeWithTrainedAlgorithmicMedia"));
+  const file = prependXmp(prependSegment(image, APP1, extension), xmp);
+  expect(checkSourceType(await readPhoto(file))).toEqual(AI_FINDINGS);
 });
 
 it("finds a generative edit in a HEIC", async () => {
