@@ -21,7 +21,7 @@ import type { Backend } from "./backend";
 import { commitDocument } from "./commitDocument";
 import { toDaylitError } from "./errors";
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 25;
 
 function getMessages({ firestore }: Backend, matchId: string) {
   return collection(firestore, "matches", matchId, "messages");

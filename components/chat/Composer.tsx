@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { Pressable, StyleSheet, TextInput, View } from "react-native";
 import { colors, radii, spacing, typography } from "../../constants/theme";
 import { MAX_MESSAGE_LENGTH } from "../../domain/limits";
 import { countCharacters, hasVisibleCharacter, normalizeText } from "../../domain/text";
@@ -27,6 +27,8 @@ export default function Composer({ initialText, onDraftChange, onSend }: Compose
   const excessCount = characterCount - MAX_MESSAGE_LENGTH;
   const canSend = hasVisibleCharacter(body) && excessCount <= 0;
 
+  const focusInput = () => inputRef.current?.focus();
+
   function changeText(newText: string) {
     setText(newText);
     onDraftChange(newText === "" ? null : newText);
@@ -51,6 +53,7 @@ export default function Composer({ initialText, onDraftChange, onSend }: Compose
         </AppText>
       )}
       <View style={styles.controls}>
+<Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.field}>
         <TextInput
           ref={inputRef}
           aria-label="Message"
@@ -64,6 +67,7 @@ export default function Composer({ initialText, onDraftChange, onSend }: Compose
           style={[styles.input, platformInputStyle]}
           {...getPlatformInputProps(sendText)}
         />
+</Pressable>
         <IconButton
           icon="arrow-up"
           label="Send"
@@ -72,7 +76,7 @@ export default function Composer({ initialText, onDraftChange, onSend }: Compose
           isDisabled={!canSend}
           onPress={() => {
             sendText();
-            inputRef.current?.focus();
+            focusInput();
           }}
           style={styles.sendButton}
         />
@@ -90,20 +94,24 @@ const styles = StyleSheet.create({
   },
   counter: { textAlign: "right" },
   controls: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
-  input: {
+  field: {
     flex: 1,
-    minWidth: 0,
-    minHeight: CONTROL_HEIGHT,
-    maxHeight: 128,
-    paddingHorizontal: spacing.lg,
-    paddingTop: 14,
-    paddingBottom: 14,
+    paddingVertical: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.field,
+  },
+  input: {
+    minHeight: CONTROL_HEIGHT - 2 * spacing.sm,
+    maxHeight: 112,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 6,
+    paddingBottom: 6,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineColor: colors.accent,
+    // The caret shows the focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
   sendButton: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT },
 });

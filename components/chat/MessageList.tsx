@@ -36,6 +36,7 @@ export default function MessageList({ listRef, rows, header, onOldestReached }: 
         keyExtractor={({ clientId }) => clientId}
         renderItem={renderRow}
         ListFooterComponent={header}
+        ListFooterComponentStyle={rows.length === 0 && styles.emptyHeader}
         initialNumToRender={20}
         onEndReached={onOldestReached}
         onEndReachedThreshold={0.2}
@@ -61,7 +62,8 @@ export default function MessageList({ listRef, rows, header, onOldestReached }: 
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  emptyHeader: { flexGrow: 1, justifyContent: "center" },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   latestButton: {
     position: "absolute",
     alignSelf: "center",

@@ -1,8 +1,8 @@
-import { Platform, Pressable, Switch } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { colors } from "../../constants/theme";
 import type { IconName } from "./Icon";
 import ListRow from "./ListRow";
-import { SkeletonBlock } from "./Skeleton";
+import SwitchIndicator from "./SwitchIndicator";
 
 interface SwitchRowProps {
   label: string;
@@ -12,34 +12,19 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** react-native-web draws a smaller switch, and has its own prop for the thumb when it is on. */
-const PLATFORM_PROPS = Platform.select({
-  web: { activeThumbColor: colors.page, style: { height: 24 } },
-});
-
+/** The whole row is the control, because a switch alone is smaller than a touch target. */
 export default function SwitchRow({ label, icon, value, onChange }: SwitchRowProps) {
   if (value === undefined) {
-    return (
-      <ListRow label={label} icon={icon} accessory={<SkeletonBlock width={48} height={24} />} />
-    );
+    return <ListRow label={label} icon={icon} accessory={<ActivityIndicator aria-label="Loading" color={colors.muted} />} />;
   }
   return (
-    // The whole row is the touch target. Assistive technology operates the switch itself.
-    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
-      <ListRow
-        label={label}
-        icon={icon}
-        accessory={
-          <Switch
-            aria-label={label}
-            value={value}
-            onValueChange={onChange}
-            trackColor={{ false: colors.muted, true: colors.accent }}
-            thumbColor={colors.page}
-            {...PLATFORM_PROPS}
-          />
-        }
-      />
-    </Pressable>
+    <ListRow
+      role="switch"
+      aria-checked={value}
+      label={label}
+      icon={icon}
+      accessory={<SwitchIndicator value={value} onChange={onChange} />}
+      onPress={() => onChange(!value)}
+    />
   );
 }

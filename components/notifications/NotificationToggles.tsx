@@ -16,6 +16,14 @@ const TOGGLES = [
 
 export default function NotificationToggles() {
   const { choices, error, refetch, saveChoices } = useNotificationChoices();
+  if (!choices && error) {
+    return (
+      <View style={styles.list}>
+        <Notice tone="danger">{getErrorMessage(error)}</Notice>
+        <Button label="Try again" variant="secondary" onPress={refetch} />
+      </View>
+    );
+  }
   return (
     <View style={styles.list}>
       {TOGGLES.map(({ kind, label, icon }) => (
@@ -30,12 +38,6 @@ export default function NotificationToggles() {
       <AppText variant="help" color="muted">
         They never show a name, a photo or your mode.
       </AppText>
-      {!choices && error && (
-        <>
-          <Notice tone="danger">{getErrorMessage(error)}</Notice>
-          <Button label="Try again" variant="secondary" onPress={refetch} />
-        </>
-      )}
       <PushPermissionNotice />
     </View>
   );

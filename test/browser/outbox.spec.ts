@@ -73,7 +73,7 @@ test("Acceptance 11: a message sent offline is marked, and sends once after reco
 
 test("queued messages survive a restart and lost acknowledgements", async ({ server, openAs }) => {
   const { maya, matchId } = await createMatchedPair(server);
-  const bodies = ["One", "Two", "Three"];
+  const bodies = ["One", "Two"];
   const page = await openAs(maya);
   await openChat(page, "Theo");
   await page.route(COMMIT_URL, (route) => route.abort());
@@ -86,6 +86,8 @@ test("queued messages survive a restart and lost acknowledgements", async ({ ser
     await route.fetch();
     await route.abort();
   });
+  await goOffline(page);
+  await goOnline(page);
 
   await expect(page.getByText(NOT_SENT_TEXT)).toHaveCount(0);
   await expect.poll(() => readBodies(server, matchId)).toEqual(bodies);

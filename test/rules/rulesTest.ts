@@ -1,13 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { readFile } from "node:fs/promises";
-import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
-import { setLogLevel } from "firebase/firestore";
 import { test as baseTest } from "vitest";
 import { createBackend } from "../support/backend";
 import { createMatchedPair } from "../support/messages";
-
-// The SDK logs every denied request.
-setLogLevel("silent");
+import { createRulesEnvironment } from "../support/rulesEnvironment";
 
 /**
  * Vitest's `test` with these fixtures:
@@ -28,14 +23,9 @@ export const test = baseTest.extend({
 
   connectAs: [
     async ({ backend: { projectId } }, use) => {
-      const rules = await readFile("firestore.rules", "utf8");
-      const environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
-      await use((member) => {
-        if (member === null) return environment.unauthenticatedContext().firestore();
-        const claims = { moderator: member.role === "moderator" };
-        return environment.authenticatedContext(member.userId, claims).firestore();
-      });
-      await environment.cleanup();
+const { connectAs, close } = await createRulesEnvironment(projectId);
+await use(connectAs);
+await close();
     },
     { scope: "file" },
   ],
