@@ -21,43 +21,46 @@ import type { Backend } from "./backend";
 import { commitDocument } from "./commitDocument";
 import { toDaylitError } from "./errors";
 
-const PAGE_SIZE = 25;
+/** Enough one-line messages to fill a phone's screen. */
+const LATEST_PAGE_SIZE = 18;
+const OLDER_PAGE_SIZE = 40;
 
 function getMessages({ firestore }: Backend, matchId: string) {
   return collection(firestore, "matches", matchId, "messages");
 }
 
 /** The id breaks ties, so that no message is skipped between two pages. */
-function buildPageQuery(backend: Backend, matchId: string) {
+function buildPageQuery(backend: Backend, matchId: string, pageSize: number) {
   const newestFirst = [orderBy("sentAt", "desc"), orderBy(documentId(), "desc")];
-  return query(getMessages(backend, matchId), ...newestFirst, limit(PAGE_SIZE));
+  return query(getMessages(backend, matchId), ...newestFirst, limit(pageSize));
 }
 
-function toPage(snapshot: QuerySnapshot): Thread {
+function toPage(snapshot: QuerySnapshot, pageSize: number): Thread {
   const messages = snapshot.docs.map((message) => message.data() as MessageDocument);
-  return { messages, hasOlder: snapshot.size === PAGE_SIZE };
+  return { messages, hasOlder: snapshot.size === pageSize };
 }
 
 /** Listens to the newest page. It emits only server results, because cached ones can have gaps. */
 export function watchLatestPage(backend: Backend, matchId: string): Subscribe<Thread> {
   return ({ onValue, onError }) =>
     onSnapshot(
-      buildPageQuery(backend, matchId),
+      buildPageQuery(backend, matchId, LATEST_PAGE_SIZE),
       { includeMetadataChanges: true },
       (snapshot) => {
         if (snapshot.metadata.fromCache) onError(new DaylitError("unreachable"));
-        else onValue(toPage(snapshot));
+        else onValue(toPage(snapshot, LATEST_PAGE_SIZE));
       },
       (error) => onError(toDaylitError(error)),
     );
 }
 
 export async function fetchPageBefore(backend: Backend, cursor: MessageDocument): Promise<Thread> {
-  const afterCursor = startAfter(cursor.sentAt, cursor.clientId);
+  const pageQuery = query(
+    buildPageQuery(backend, cursor.matchId, OLDER_PAGE_SIZE),
+    startAfter(cursor.sentAt, cursor.clientId),
+  );
   try {
-    return toPage(
-      await getDocsFromServer(query(buildPageQuery(backend, cursor.matchId), afterCursor)),
-    );
+    return toPage(await getDocsFromServer(pageQuery), OLDER_PAGE_SIZE);
   } catch (error) {
     throw toDaylitError(error);
   }

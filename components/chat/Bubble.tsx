@@ -20,7 +20,12 @@ export default function Bubble({ body, variant, isGroupStart }: BubbleProps) {
   return (
     <View style={[styles.bubble, sideStyle, styles[variant]]}>
       {/* An unsent bubble is a button, whose long press would compete with text selection. */}
-      <AppText testID="message-body" selectable={variant !== "unsent"} color={TEXT_COLORS[variant]}>
+      <AppText
+        testID="message-body"
+        aria-label={variant === "incoming" ? undefined : `You: ${body}`}
+        selectable={variant !== "unsent"}
+        color={TEXT_COLORS[variant]}
+      >
         {body}
       </AppText>
     </View>

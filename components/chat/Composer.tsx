@@ -53,21 +53,21 @@ export default function Composer({ initialText, onDraftChange, onSend }: Compose
         </AppText>
       )}
       <View style={styles.controls}>
-<Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.field}>
-        <TextInput
-          ref={inputRef}
-          aria-label="Message"
-          placeholder="Message"
-          multiline
-          value={text}
-          onChangeText={changeText}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.accent}
-          style={[styles.input, platformInputStyle]}
-          {...getPlatformInputProps(sendText)}
-        />
-</Pressable>
+        <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.field}>
+          <TextInput
+            ref={inputRef}
+            aria-label="Message"
+            placeholder="Message"
+            multiline
+            value={text}
+            onChangeText={changeText}
+            maxFontSizeMultiplier={2}
+            placeholderTextColor={colors.muted}
+            cursorColor={colors.accent}
+            style={[styles.input, platformInputStyle]}
+            {...getPlatformInputProps(sendText)}
+          />
+        </Pressable>
         <IconButton
           icon="arrow-up"
           label="Send"

@@ -39,7 +39,7 @@ export default function MessageList({ listRef, rows, header, onOldestReached }: 
         ListFooterComponentStyle={rows.length === 0 && styles.emptyHeader}
         initialNumToRender={20}
         onEndReached={onOldestReached}
-        onEndReachedThreshold={0.2}
+        onEndReachedThreshold={0.1}
         onScroll={({ nativeEvent }) =>
           setIsScrolledUp(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
         }

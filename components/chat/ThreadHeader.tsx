@@ -46,7 +46,9 @@ export default function ThreadHeader({ match, thread, nowMs }: ThreadHeaderProps
         {match.card ? `You matched with ${match.card.displayName} ${day}` : `You matched ${day}`}
       </AppText>
       {match.card && data.messages.length === 0 && (
-        <AppText variant="headline" isCentered>Say hello</AppText>
+        <AppText variant="headline" isCentered>
+          Say hello
+        </AppText>
       )}
     </View>
   );

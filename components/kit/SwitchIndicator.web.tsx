@@ -18,6 +18,15 @@ export default function SwitchIndicator({ value }: SwitchIndicatorProps) {
 }
 
 const styles = StyleSheet.create({
-  track: { width: 2 * (THUMB_SIZE + TRACK_PADDING), padding: TRACK_PADDING, borderRadius: radii.full },
-  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.full, backgroundColor: colors.page },
+  track: {
+    width: 2 * (THUMB_SIZE + TRACK_PADDING),
+    padding: TRACK_PADDING,
+    borderRadius: radii.full,
+  },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: colors.page,
+  },
 });

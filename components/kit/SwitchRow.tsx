@@ -15,7 +15,13 @@ interface SwitchRowProps {
 /** The whole row is the control, because a switch alone is smaller than a touch target. */
 export default function SwitchRow({ label, icon, value, onChange }: SwitchRowProps) {
   if (value === undefined) {
-    return <ListRow label={label} icon={icon} accessory={<ActivityIndicator aria-label="Loading" color={colors.muted} />} />;
+    return (
+      <ListRow
+        label={label}
+        icon={icon}
+        accessory={<ActivityIndicator aria-label="Loading" color={colors.muted} />}
+      />
+    );
   }
   return (
     <ListRow

@@ -23,9 +23,9 @@ export const test = baseTest.extend({
 
   connectAs: [
     async ({ backend: { projectId } }, use) => {
-const { connectAs, close } = await createRulesEnvironment(projectId);
-await use(connectAs);
-await close();
+      const { connectAs, close } = await createRulesEnvironment(projectId);
+      await use(connectAs);
+      await close();
     },
     { scope: "file" },
   ],
