@@ -1,5 +1,13 @@
+import { MAX_DISTANCE_KM } from "./limits";
+
 const NEAREST_BAND_KM = 2;
 const BAND_LIMITS_KM = [5, 10, 25, 50, 100] as const;
+
+/**
+ * The distance limits that a member can choose. With finer steps, the limit at which a card first
+ * appears would reveal more than its band.
+ */
+export const DISTANCE_LIMITS_KM: number[] = [...BAND_LIMITS_KM, 200, MAX_DISTANCE_KM];
 
 export type DistanceBand = "under 2 km" | `${(typeof BAND_LIMITS_KM)[number]} km` | "100+ km";
 

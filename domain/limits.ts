@@ -2,7 +2,6 @@ import { MINUTE_MS } from "./time";
 
 export const MIN_AGE = 18;
 export const MAX_AGE = 99;
-export const MIN_DISTANCE_KM = 5;
 export const MAX_DISTANCE_KM = 300;
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;

@@ -6,19 +6,17 @@ import SliderThumb, { type ThumbValue } from "./SliderThumb";
 interface SliderProps {
   min: number;
   max: number;
-  step?: number;
   /** Makes the slider a range. */
   lower?: ThumbValue;
   upper: ThumbValue;
 }
 
-export default function Slider({ min, max, step = 1, lower, upper }: SliderProps) {
+export default function Slider({ min, max, lower, upper }: SliderProps) {
   const [trackWidth, setTrackWidth] = useState(0);
   const pointsPerUnit = trackWidth / (max - min);
   const lowerValue = lower?.value ?? min;
   const lowerOffset = (lowerValue - min) * pointsPerUnit;
   const upperOffset = (upper.value - min) * pointsPerUnit;
-  const scale = { step, pointsPerUnit };
 
   return (
     <View style={styles.slider}>
@@ -31,7 +29,7 @@ export default function Slider({ min, max, step = 1, lower, upper }: SliderProps
       {lower && (
         <SliderThumb
           {...lower}
-          {...scale}
+          pointsPerUnit={pointsPerUnit}
           min={min}
           max={upper.value}
           offset={lowerOffset}
@@ -39,7 +37,13 @@ export default function Slider({ min, max, step = 1, lower, upper }: SliderProps
           isOnTop={lowerValue > (min + max) / 2}
         />
       )}
-      <SliderThumb {...upper} {...scale} min={lowerValue} max={max} offset={upperOffset} />
+      <SliderThumb
+        {...upper}
+        pointsPerUnit={pointsPerUnit}
+        min={lowerValue}
+        max={max}
+        offset={upperOffset}
+      />
     </View>
   );
 }

@@ -5,13 +5,14 @@ import { colors, radii, sizes } from "../../constants/theme";
 export interface ThumbValue {
   label: string;
   value: number;
+  /** What a screen reader says instead of `value`. */
+  valueText?: string;
   onChange: (value: number) => void;
 }
 
 interface SliderThumbProps extends ThumbValue {
   min: number;
   max: number;
-  step: number;
   pointsPerUnit: number;
   offset: number;
   isOnTop?: boolean;
@@ -30,10 +31,10 @@ const STEP_COUNTS: Record<string, number> = {
 export default function SliderThumb({
   label,
   value,
+  valueText = String(value),
   onChange,
   min,
   max,
-  step,
   pointsPerUnit,
   offset,
   isOnTop = false,
@@ -41,13 +42,13 @@ export default function SliderThumb({
   const dragStart = useRef({ pageX: 0, value });
 
   function setValue(rawValue: number) {
-    const nextValue = Math.min(max, Math.max(min, Math.round(rawValue / step) * step));
+    const nextValue = Math.min(max, Math.max(min, Math.round(rawValue)));
     if (nextValue !== value) onChange(nextValue);
   }
 
   function applyStep(actionName: string) {
     const stepCount = STEP_COUNTS[actionName];
-    if (stepCount !== undefined) setValue(value + stepCount * step);
+    if (stepCount !== undefined) setValue(value + stepCount);
   }
 
   return (
@@ -59,7 +60,7 @@ export default function SliderThumb({
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={value}
-      aria-valuetext={String(value)}
+      aria-valuetext={valueText}
       accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
       onAccessibilityAction={(event) => applyStep(event.nativeEvent.actionName)}
       {...Platform.select({ web: { onKeyDown: (event: KeyboardEvent) => applyStep(event.key) } })}

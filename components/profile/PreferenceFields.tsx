@@ -1,7 +1,8 @@
 import { useController, type Control } from "react-hook-form";
+import { DISTANCE_LIMITS_KM } from "../../domain/bands";
 import type { ProfileDetails } from "../../domain/contract/profiles";
 import type { Gender } from "../../domain/genders";
-import { MAX_AGE, MAX_DISTANCE_KM, MIN_AGE, MIN_DISTANCE_KM } from "../../domain/limits";
+import { MAX_AGE, MIN_AGE } from "../../domain/limits";
 import AppText from "../kit/AppText";
 import Field from "../kit/Field";
 import Section from "../kit/Section";
@@ -11,8 +12,6 @@ import GenderChips from "./GenderChips";
 interface PreferenceFieldsProps {
   control: Control<ProfileDetails>;
 }
-
-const DISTANCE_STEP_KM = 5;
 
 export default function PreferenceFields({ control }: PreferenceFieldsProps) {
   const { field: genders, fieldState } = useController({ control, name: "interestedIn" });
@@ -55,13 +54,13 @@ export default function PreferenceFields({ control }: PreferenceFieldsProps) {
         accessory={<AppText variant="bodyBold">Up to {distance.value} km</AppText>}
       >
         <Slider
-          min={MIN_DISTANCE_KM}
-          max={MAX_DISTANCE_KM}
-          step={DISTANCE_STEP_KM}
+          min={0}
+          max={DISTANCE_LIMITS_KM.length - 1}
           upper={{
-            label: "Distance in kilometres",
-            value: distance.value,
-            onChange: distance.onChange,
+            label: "Distance",
+            value: DISTANCE_LIMITS_KM.indexOf(distance.value),
+            valueText: `${distance.value} km`,
+            onChange: (index) => distance.onChange(DISTANCE_LIMITS_KM[index]),
           }}
         />
       </Field>

@@ -1,14 +1,8 @@
 import * as z from "zod";
+import { DISTANCE_LIMITS_KM } from "../bands";
 import type { ProfileCard } from "../cards";
 import { GENDERS } from "../genders";
-import {
-  MAX_AGE,
-  MAX_BIO_LENGTH,
-  MAX_DISPLAY_NAME_LENGTH,
-  MAX_DISTANCE_KM,
-  MIN_AGE,
-  MIN_DISTANCE_KM,
-} from "../limits";
+import { MAX_AGE, MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH, MIN_AGE } from "../limits";
 import { MODES } from "../modes";
 import { createTextSchema, hasVisibleCharacter } from "../text";
 import { defineCallable, noInputSchema } from "./defineCallable";
@@ -29,7 +23,7 @@ export const profileDetailsSchema = z
       .min(1, "Choose at least one."),
     ageMin: ageSchema,
     ageMax: ageSchema,
-    maxDistanceKm: z.int().min(MIN_DISTANCE_KM).max(MAX_DISTANCE_KM),
+    maxDistanceKm: z.literal(DISTANCE_LIMITS_KM),
   })
   .refine(({ ageMin, ageMax }) => ageMin <= ageMax, {
     path: ["ageMax"],

@@ -64,6 +64,7 @@ describe("saveProfile", () => {
     ["no gender of interest", { interestedIn: [] }],
     ["a minimum age of 17", { ageMin: 17 }],
     ["an inverted age range", { ageMin: 40, ageMax: 30 }],
+    ["a distance between two bands", { maxDistanceKm: 37 }],
     ["a distance of 301 km", { maxDistanceKm: 301 }],
   ])("refuses %s", async ([, changes], { backend }) => {
     const member = await backend.createMember();
