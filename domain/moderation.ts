@@ -88,6 +88,7 @@ export interface LoggedDecision {
 
 export interface ReportCase extends ReportOutcome {
   submissionCount: number;
+  requiredSubmissionCount: number;
   submission: Submission;
   /** The suspension or ban of this case, while it is in force. */
   liftableAction: "suspend" | "ban" | null;

@@ -10,16 +10,6 @@ export type SanctionAction = (typeof SANCTION_ACTIONS)[number];
 /** Firestore bills one read per 1,000 counted entries, so queue counts stop there. */
 export const MAX_QUEUE_COUNT = 1000;
 
-const MAX_REQUIRED_SUBMISSION_COUNT = 5;
-
-/**
- * Returns how many of a case's submissions a moderator must open before deciding it. Without the
- * cap, a reporter could prolong a hold indefinitely by reporting again.
- */
-export function getRequiredSubmissionCount(submissionCount: number): number {
-  return Math.min(submissionCount, MAX_REQUIRED_SUBMISSION_COUNT);
-}
-
 /** The sanction shown to its member. It never identifies the reporter. */
 export interface SanctionNotice {
   action: SanctionAction;

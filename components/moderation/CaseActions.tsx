@@ -3,7 +3,6 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import type { ReportCase } from "../../domain/moderation";
-import { getRequiredSubmissionCount } from "../../domain/reports";
 import { useDecisionForm, type CaseAction } from "../../hooks/moderation/useDecisionForm";
 import { showToast } from "../../util/toasts";
 import Button from "../kit/Button";
@@ -15,7 +14,7 @@ interface CaseActionsProps {
 }
 
 export default function CaseActions({ reportCase, onSelectSubmission }: CaseActionsProps) {
-  const { submission, submissionCount, liftableAction } = reportCase;
+  const { submission, requiredSubmissionCount, liftableAction } = reportCase;
   const navigation = useNavigation();
   const [action, setAction] = useState<CaseAction | null>(null);
   // The form outlives its sheet, so that closing the sheet to reread the case keeps the note.
@@ -25,7 +24,7 @@ export default function CaseActions({ reportCase, onSelectSubmission }: CaseActi
   });
   const isOpen = reportCase.action === null;
   // One decision closes every submission, so the moderator pages through them first.
-  const hasNextSubmission = submission.index + 1 < getRequiredSubmissionCount(submissionCount);
+  const hasNextSubmission = submission.index + 1 < requiredSubmissionCount;
 
   function closeSheet() {
     form.clearError();

@@ -65,7 +65,7 @@ export const moderationContract = {
     "moderator",
     z.object({ cursor: timeCursorSchema.nullish() }),
   ).withResult<Page<LoggedDecision, TimeCursor>>(),
-  // An appeal arrives by e-mail, so the address is all that a moderator has to go on.
+  // An appeal arrives by e-mail, so the address is the only available identifier.
   findSanctions: defineCallable("moderator", sanctionSearchSchema).withResult<ReportOutcome[]>(),
   acknowledgeWarning: defineCallable("member", noInputSchema).withResult<void>(),
 };

@@ -15,9 +15,11 @@ export interface UserDocument {
   authSubject: string;
   birthDate: string;
   role: "member" | "moderator";
+  /** The address to which the moderator role was granted. */
+  moderatorEmail?: string;
   status: "active" | "suspended" | "banned" | "deleted";
   suspendedUntil: StoredTimestamp | null;
-  /** True while an underage report holds the account. The name does not give the reason away. */
+  /** True while an underage report holds the account. The owner can read the field's name. */
   isUnderReview: boolean;
   notice: SanctionNotice | null;
   activeMode: Mode | null;

@@ -2,7 +2,6 @@ import type { Transaction } from "firebase-admin/firestore";
 import type { ParsedInput } from "../../../domain/contract";
 import type { DecisionDetails } from "../../../domain/decisions";
 import { DaylitError } from "../../../domain/errors";
-import { getRequiredSubmissionCount } from "../../../domain/reports";
 import { DAY_MS } from "../../../domain/time";
 import { getTimestamp, type Dependencies } from "../dependencies";
 import type { Clock } from "../interfaces";
@@ -46,7 +45,7 @@ export const decideReport: Handler<"decideReport"> = (dependencies, caller, inpu
     const { submissionCount, ...details } = input;
     const report = await lockCase(dependencies, transaction, caller.id, input.reportId);
     if (report.state !== "open") throw new DaylitError("already_decided");
-    if (submissionCount < getRequiredSubmissionCount(report.submissionCount)) {
+    if (submissionCount < report.requiredSubmissionCount) {
       throw new DaylitError("case_changed");
     }
 

@@ -3,6 +3,7 @@ import type { LoggedDecision } from "../../../domain/moderation";
 import type { Dependencies } from "../dependencies";
 import type { Handler } from "../serverModule";
 import { readDocuments } from "../transactions";
+import { readFilteredPage } from "./readFilteredPage";
 import { getDecisions, type DecisionDocument } from "./recordDecision";
 
 export const DECISION_PAGE_SIZE = 20;
@@ -37,22 +38,19 @@ export async function readCaseDecisions(dependencies: Dependencies, reportId: st
 }
 
 export const listDecisions: Handler<"listDecisions"> = async (dependencies, caller, { cursor }) => {
-  const firstPage = getDecisions(dependencies)
-    .orderBy("decidedAt", "desc")
-    .orderBy("id", "desc")
-    .limit(DECISION_PAGE_SIZE + 1);
+  const firstPage = getDecisions(dependencies).orderBy("decidedAt", "desc").orderBy("id", "desc");
   const query = cursor
     ? firstPage.startAt(Timestamp.fromMillis(cursor.timeMs), cursor.id)
     : firstPage;
-  const decisions = (await query.get()).docs.map((snapshot) => snapshot.data());
-  const next = decisions[DECISION_PAGE_SIZE];
 
   // The note of a decision about the caller could identify who reported them.
-  const visible = decisions
-    .slice(0, DECISION_PAGE_SIZE)
-    .filter((decision) => decision.subjectUserId !== caller.id);
+  const { documents, next } = await readFilteredPage(
+    query,
+    DECISION_PAGE_SIZE,
+    (decision) => decision.subjectUserId !== caller.id,
+  );
   return {
-    items: await buildLoggedDecisions(dependencies, visible),
+    items: await buildLoggedDecisions(dependencies, documents),
     nextCursor: next ? { timeMs: next.decidedAt.toMillis(), id: next.id } : null,
   };
 };

@@ -55,6 +55,7 @@ export const getReportCase: Handler<"getReportCase"> = async (dependencies, call
   return {
     ...buildReportOutcome(report),
     submissionCount: report.submissionCount,
+    requiredSubmissionCount: report.requiredSubmissionCount,
     submission,
     liftableAction: getLiftableAction(report),
     reportedRecord,

@@ -7,6 +7,7 @@ import { getReports, PRIORITIES, type ReportDocument } from "../reports/reportDo
 import type { Handler } from "../serverModule";
 import { isCaseParty } from "./caseAccess";
 import { countDocuments } from "./countDocuments";
+import { readFilteredPage } from "./readFilteredPage";
 
 export const QUEUE_PAGE_SIZE = 20;
 
@@ -54,18 +55,17 @@ export const listReports: Handler<"listReports"> = async (dependencies, caller, 
   const firstPage = queryOpenReports(dependencies)
     .orderBy("priority")
     .orderBy("createdAt")
-    .orderBy("id")
-    .limit(QUEUE_PAGE_SIZE + 1);
+    .orderBy("id");
   const query = cursor
     ? firstPage.startAt(cursor.priority, Timestamp.fromMillis(cursor.timeMs), cursor.id)
     : firstPage;
-  const reports = (await query.get()).docs.map((snapshot) => snapshot.data());
-  const next = reports[QUEUE_PAGE_SIZE];
+  const { documents, next } = await readFilteredPage(
+    query,
+    QUEUE_PAGE_SIZE,
+    (report) => !isCaseParty(report, caller.id),
+  );
 
-  const items = reports
-    .slice(0, QUEUE_PAGE_SIZE)
-    .filter((report) => !isCaseParty(report, caller.id))
-    .map((report) => buildQueuedReport(dependencies, report));
+  const items = documents.map((report) => buildQueuedReport(dependencies, report));
   return {
     items: await Promise.all(items),
     nextCursor: next

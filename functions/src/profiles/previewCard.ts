@@ -3,7 +3,7 @@ import type { Handler } from "../serverModule";
 import { requireData } from "../transactions";
 import { buildCard } from "./buildCard";
 
-/** Returns the caller's own card as a neighbour would get it. */
+/** Returns the caller's own card with the nearest distance band. */
 export const previewCard: Handler<"previewCard"> = async (dependencies, caller) => {
   const reference = dependencies.collections.profiles.doc(requireActiveProfileId(caller));
   const profile = requireData(await reference.get(), "profile_missing");

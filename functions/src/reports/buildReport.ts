@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { PRIORITIES, type ReportDocument, type SubmissionDocument } from "./reportDocuments";
 
+/** Without a cap, a reporter could prolong a hold indefinitely by reporting again. */
+const MAX_REQUIRED_SUBMISSION_COUNT = 5;
+
 type Parties = Pick<ReportDocument, "reporterUserId" | "reportedUserId">;
 
 function buildEmptyReport(parties: Parties, submission: SubmissionDocument): ReportDocument {
@@ -15,6 +18,7 @@ function buildEmptyReport(parties: Parties, submission: SubmissionDocument): Rep
     reason: submission.reason,
     priority: PRIORITIES.standard,
     submissionCount: 0,
+    requiredSubmissionCount: 0,
     state: "open",
     restriction: null,
     action: null,
@@ -36,7 +40,11 @@ export function buildReport(
 ): ReportDocument {
   const openReport =
     earlierReports.find(({ state }) => state === "open") ?? buildEmptyReport(parties, submission);
-  const report = { ...openReport, submissionCount: openReport.submissionCount + 1 };
+  const submissionCount = openReport.submissionCount + 1;
+  const isFirstUnderage = submission.reason === "underage" && openReport.reason !== "underage";
+  const isRequired = submissionCount <= MAX_REQUIRED_SUBMISSION_COUNT || isFirstUnderage;
+  const requiredSubmissionCount = isRequired ? submissionCount : openReport.requiredSubmissionCount;
+  const report = { ...openReport, submissionCount, requiredSubmissionCount };
   if (submission.reason !== "underage") return report;
 
   const wasUnderageDismissed = earlierReports.some(

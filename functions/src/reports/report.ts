@@ -5,16 +5,29 @@ import type { UserDocument } from "../../../domain/documents/user";
 import { DaylitError } from "../../../domain/errors";
 import type { ProfileSnapshot } from "../../../domain/moderation";
 import { getApprovedPhotoIds } from "../../../domain/photos";
+import { DAY_MS } from "../../../domain/time";
 import { lockUser } from "../authorization";
 import { getTimestamp, type Dependencies } from "../dependencies";
 import { prepareReportWrite } from "../moderation/prepareReportWrite";
 import { getPublicAge } from "../profiles/buildCard";
+import { prepareRateLimit, type RateLimit } from "../rateLimits";
 import type { Handler } from "../serverModule";
 import { readDocuments } from "../transactions";
 import { buildReport } from "./buildReport";
 import { copyEvidencePhoto, prepareEvidencePhotos } from "./evidencePhotos";
 import { readAttachedMessages } from "./readAttachedMessages";
 import { getReports, getSubmissionReference } from "./reportDocuments";
+
+/**
+ * A profile deleted while the form was open is indistinguishable from an invented id. Its report
+ * is accepted, and this limit keeps invented ids from flooding the queue.
+ */
+const UNKNOWN_PROFILE_LIMIT: RateLimit = {
+  name: "unknownProfileReports",
+  maxCount: 5,
+  windowMs: DAY_MS,
+  errorCode: "too_many_requests",
+};
 
 /** Reads the messages between `reporter` and `profileId`. Returns null if they never matched. */
 async function readThread(dependencies: Dependencies, reporter: UserDocument, profileId: string) {
@@ -56,7 +69,6 @@ export const report: Handler<"report"> = async (dependencies, caller, input) => 
   const { pendingPhotoIds, canBlock } = await firestore.runTransaction(async (transaction) => {
     await lockUser(dependencies, transaction, caller.id, "unbanned");
     const profile = (await transaction.get(collections.profiles.doc(profileId))).data();
-    if (!profile && !messages) throw new DaylitError("profile_unavailable");
     const reportedUserId =
       profile?.userId ?? (await findFormerOwnerId(dependencies, transaction, profileId));
     if (reportedUserId === caller.id) throw new DaylitError("invalid_input");
@@ -82,6 +94,12 @@ export const report: Handler<"report"> = async (dependencies, caller, input) => 
     const evidencePhotos = await prepareEvidencePhotos(dependencies, transaction, photoIds);
     const writeReport = await prepareReportWrite(dependencies, transaction, openReport);
 
+    const countUnknownProfile =
+      profile || messages
+        ? null
+        : await prepareRateLimit(dependencies, transaction, UNKNOWN_PROFILE_LIMIT, caller.id);
+
+    countUnknownProfile?.();
     writeReport();
     evidencePhotos.applyWrites();
     const index = openReport.submissionCount - 1;

@@ -32,6 +32,8 @@ export interface ReportDocument {
   reason: ReportReason;
   priority: number;
   submissionCount: number;
+  /** How many submissions, from the first, a moderator must open before deciding. */
+  requiredSubmissionCount: number;
   state: "open" | "actioned" | "dismissed";
   /** Null once the hold is reviewed, the warning acknowledged or the sanction lifted or expired. */
   restriction: Restriction | null;

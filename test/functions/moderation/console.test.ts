@@ -164,6 +164,22 @@ describe("decideReport", () => {
     expect(await readReport(backend, reportId)).toMatchObject({ state: "open" });
   });
 
+  test("never dismisses an unseen underage report", async ({
+    backend,
+    reporter,
+    reported,
+    moderator,
+  }) => {
+    for (let index = 0; index < 5; index++) await fileReport(backend, reporter, reported);
+    const reportId = await fileReport(backend, reporter, reported, { reason: "underage" });
+
+    const decision = decideCase(backend, moderator, reportId, {
+      action: "dismiss",
+      submissionCount: 5,
+    });
+    await expect(decision).rejects.toThrow("case_changed");
+  });
+
   test("cannot be postponed indefinitely by repeat reports", async ({
     backend,
     reporter,
@@ -199,6 +215,14 @@ describe.for(["reporter", "reported member"])("a moderator who is the %s", (part
 
     expect(await listIds(backend, moderator, "listReports")).toEqual([]);
     expect(await backend.callAs(moderator, "countReports")).toMatchObject({ openCount: 0 });
+  });
+
+  test("cannot find the case through the page cursor", async ({ backend }) => {
+    await insertOpenReports(backend, QUEUE_PAGE_SIZE);
+    backend.clock.advanceTime(MINUTE_MS);
+    const { moderator } = await createOwnCase(backend);
+
+    expect((await backend.callAs(moderator, "listReports")).nextCursor).toBeNull();
   });
 
   test("does not see the case in the other party's record", async ({ backend, reporter }) => {

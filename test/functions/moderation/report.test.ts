@@ -12,6 +12,7 @@ import {
   readReports,
   sanctionMember,
 } from "../../support/moderation";
+import { deleteAccount } from "../../support/deletion";
 import { renameProfile, switchToHookups, test } from "./fixtures";
 
 async function readSubmission(backend, moderator, reportId, submissionIndex = 0) {
@@ -65,9 +66,17 @@ describe("report", () => {
     await expect(fileReport(backend, reporter, reporter)).rejects.toThrow("invalid_input");
   });
 
-  test("refuses an unknown profile id", async ({ backend, reporter }) => {
-    const report = fileReport(backend, reporter, { profileId: randomUUID() });
-    await expect(report).rejects.toThrow("profile_unavailable");
+  test("accepts a report of a profile that was just deleted", async ({ backend, reporter }) => {
+    const stranger = await backend.createMember();
+    await deleteAccount(backend, stranger);
+    await fileReport(backend, reporter, stranger, { notes: "Threats in the bio." });
+    expect(await readReports(backend)).toMatchObject([{ notes: "Threats in the bio." }]);
+  });
+
+  test("refuses the sixth invented profile id in a day", async ({ backend, reporter }) => {
+    const reportInventedId = () => fileReport(backend, reporter, { profileId: randomUUID() });
+    for (let index = 0; index < 5; index++) await reportInventedId();
+    await expect(reportInventedId()).rejects.toThrow("too_many_requests");
   });
 
   test("accepts a report from a suspended member", async ({ backend, reporter, reported }) => {

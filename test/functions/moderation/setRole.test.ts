@@ -33,3 +33,13 @@ test("an unverified address is refused", async ({ backend, reported }) => {
   await backend.auth.updateUser(reported.userId, { emailVerified: false });
   await expect(setRole(backend, reported.email, "moderator")).rejects.toThrow(reported.email);
 });
+
+test("revokes the role of a moderator who deleted their Auth record", async ({
+  backend,
+  reporter,
+}) => {
+  await setRole(backend, reporter.email, "moderator");
+  await backend.auth.deleteUser(reporter.userId);
+  await setRole(backend, reporter.email, "member");
+  expect((await backend.readUser(reporter)).role).toBe("member");
+});
