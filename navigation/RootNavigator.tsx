@@ -1,4 +1,5 @@
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { SheetHost } from "../components/kit/SheetLayer";
 import { colors } from "../constants/theme";
 import type { Account } from "../networking/session";
 import { getInitialRouteNames, getStage, type Stage } from "./stages";
@@ -46,16 +47,18 @@ export default function RootNavigator({ account }: RootNavigatorProps) {
       // A screen's name in the browser's history could reveal what the member was doing.
       documentTitle={{ formatter: () => "Daylit" }}
     >
-      <Stack.Navigator
-        // The full-screen back swipe of iOS would compete with the sliders.
-        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-      >
-        {ROUTES_BY_STAGE[stage]}
-        {account && reportRoutes}
-        {account && settingsRoutes}
-        {canModerate && moderationRoutes}
-        {informationRoutes}
-      </Stack.Navigator>
+      <SheetHost>
+        <Stack.Navigator
+          // The full-screen back swipe of iOS would compete with the sliders.
+          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+        >
+          {ROUTES_BY_STAGE[stage]}
+          {account && reportRoutes}
+          {account && settingsRoutes}
+          {canModerate && moderationRoutes}
+          {informationRoutes}
+        </Stack.Navigator>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -1,9 +1,10 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import Toast from "react-native-toast-message";
 import { getErrorMessage } from "../constants/errorMessages";
 
 export function showToast(text: string, type: "success" | "info" | "error" = "success"): void {
-  Toast.show({ type, text1: text });
+  // On Android the library does not move a bottom toast above the keyboard.
+  Toast.show({ type, text1: text, position: Keyboard.isVisible() ? "top" : "bottom" });
   AccessibilityInfo.announceForAccessibility(text);
 }
 

@@ -5,7 +5,7 @@ import AppText from "./AppText";
 
 interface FieldProps extends PropsWithChildren {
   label?: string;
-  /** Stands opposite the label: a counter or the current value. */
+  /** Rendered at the end of the label row: a counter or the current value. */
   accessory?: ReactNode;
   error?: string;
 }

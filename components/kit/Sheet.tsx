@@ -1,11 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { PropsWithChildren } from "react";
-import { Animated, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { Animated, Pressable, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, sizes, spacing } from "../../constants/theme";
 import { useTransitionValue } from "../../hooks/useTransitionValue";
 import AppText from "./AppText";
 import { KeyboardAvoider } from "./keyboard";
+import { SheetLayer } from "./SheetLayer";
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -25,15 +26,9 @@ export default function Sheet({ title, description, onClose, children }: SheetPr
   const isFocused = useIsFocused();
   const translateY = useTransitionValue(0, ENTRY_MS, ENTRY_DISTANCE);
 
+  if (!isFocused) return null;
   return (
-    <Modal
-      aria-label={title}
-      visible={isFocused}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <SheetLayer label={title} onClose={onClose}>
       <KeyboardAvoider style={[styles.overlay, { paddingTop: insets.top + spacing.xxl }]}>
         <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.scrim} />
         <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
@@ -50,7 +45,7 @@ export default function Sheet({ title, description, onClose, children }: SheetPr
           </ScrollView>
         </Animated.View>
       </KeyboardAvoider>
-    </Modal>
+    </SheetLayer>
   );
 }
 

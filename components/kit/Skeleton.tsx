@@ -11,7 +11,7 @@ export function SkeletonBlock({ width = "100%", height, radius = radii.full }: S
   return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.field }} />;
 }
 
-/** Stands in for a list of people while it loads. */
+/** The loading placeholder of a list of people. */
 export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
   return (
     <View role="progressbar" aria-label="Loading" accessible style={styles.list}>

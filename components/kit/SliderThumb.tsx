@@ -1,6 +1,7 @@
 import { useRef } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes } from "../../constants/theme";
+import { getSliderControlProps } from "./sliderControls";
 
 export interface ThumbValue {
   label: string;
@@ -17,16 +18,6 @@ interface SliderThumbProps extends ThumbValue {
   offset: number;
   isOnTop?: boolean;
 }
-
-/** Keyed by screen-reader action and by keyboard key. */
-const STEP_COUNTS: Record<string, number> = {
-  increment: 1,
-  decrement: -1,
-  ArrowRight: 1,
-  ArrowLeft: -1,
-  End: Infinity,
-  Home: -Infinity,
-};
 
 export default function SliderThumb({
   label,
@@ -46,24 +37,14 @@ export default function SliderThumb({
     if (nextValue !== value) onChange(nextValue);
   }
 
-  function applyStep(actionName: string) {
-    const stepCount = STEP_COUNTS[actionName];
-    if (stepCount !== undefined) setValue(value + stepCount);
-  }
-
   return (
     <View
-      accessible
-      role="slider"
-      tabIndex={0}
+      {...getSliderControlProps((stepCount) => setValue(value + stepCount))}
       aria-label={label}
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={value}
       aria-valuetext={valueText}
-      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-      onAccessibilityAction={(event) => applyStep(event.nativeEvent.actionName)}
-      {...Platform.select({ web: { onKeyDown: (event: KeyboardEvent) => applyStep(event.key) } })}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={({ nativeEvent }) => {

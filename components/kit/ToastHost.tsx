@@ -29,7 +29,12 @@ const BOTTOM_OFFSET = 96;
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      topOffset={insets.top + spacing.sm}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
   );
 }
 
