@@ -1,9 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { StatusBar } from "expo-status-bar";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import ErrorState from "./components/kit/ErrorState";
 import PlatformRoot from "./components/kit/PlatformRoot";
-import Screen from "./components/kit/Screen";
 import ToastHost from "./components/kit/ToastHost";
 import { colors } from "./constants/theme";
 import { CallProvider } from "./context/CallContext";
@@ -16,6 +14,7 @@ import { SessionProvider, useSession } from "./context/SessionContext";
 import { useAppFonts } from "./hooks/useAppFonts";
 import RootNavigator from "./navigation/RootNavigator";
 import LaunchScreen from "./screens/LaunchScreen";
+import SessionErrorScreen from "./screens/SessionErrorScreen";
 
 // NetInfo's reachability probe would contact a third party. Our own requests decide instead.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -27,9 +26,9 @@ function SessionGate() {
   if (!areFontsReady || session.status === "loading") return <LaunchScreen />;
   if (session.status === "failed") {
     return (
-      <Screen>
-        <ErrorState error={session.error} onRetry={session.retry} />
-      </Screen>
+      <QueryProvider>
+        <SessionErrorScreen error={session.error} onRetry={session.retry} />
+      </QueryProvider>
     );
   }
   if (session.status === "signedOut") {

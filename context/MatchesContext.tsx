@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { createContext, use, useMemo, type PropsWithChildren } from "react";
 import type { ProfileCard } from "../domain/cards";
 import type { MatchCards } from "../domain/contract/matches";
@@ -29,6 +29,7 @@ export const MatchesContext = createContext<MatchesState | null>(null);
 /** Shares one listener and one card request among all screens. */
 export function MatchesProvider({ children }: PropsWithChildren) {
   const { backend } = useServices();
+  const queryClient = useQueryClient();
   const { user } = useAccount();
   const profileId = isInGoodStanding(user) ? user.activeProfileId : null;
   const matches = useSubscription(
@@ -41,7 +42,9 @@ export function MatchesProvider({ children }: PropsWithChildren) {
     queryFn: async (): Promise<MatchCards> =>
       activeIds?.length ? callFunction(backend, "listMatchCards", {}) : {},
     enabled: activeIds !== undefined,
-    placeholderData: keepPreviousData,
+    // Unlike placeholder data, the previous cards survive a failure of the new request.
+    initialData: () =>
+      queryClient.getQueriesData<MatchCards>({ queryKey: ["listMatchCards"] }).at(-1)?.[1],
     refetchInterval: MEDIA_REFRESH_MS,
   });
 

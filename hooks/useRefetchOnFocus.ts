@@ -3,7 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 import type { CallableName } from "../domain/contract";
 
-/** Refreshes the callable `name` behind its last result whenever the screen gains focus. */
+/** Refetches the callable `name` in the background whenever the screen gains focus. */
 export function useRefetchOnFocus(name: CallableName): void {
   const queryClient = useQueryClient();
   useFocusEffect(

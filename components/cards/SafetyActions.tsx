@@ -1,7 +1,8 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import type { ProfileTarget } from "../../types/navigation";
 import AppText from "../kit/AppText";
 import Icon, { type IconName } from "../kit/Icon";
@@ -35,7 +36,7 @@ export default function SafetyActions({ target }: SafetyActionsProps) {
   const [sheet, setSheet] = useState<"block" | "unmatch" | null>(null);
   const { matchId, displayName } = target;
   const closeSheet = () => setSheet(null);
-  const returnToTabs = () => navigation.dispatch(StackActions.popToTop());
+  const { returnToTabs } = useScreenExit();
 
   return (
     <View style={styles.row}>

@@ -1,12 +1,12 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
 import { ERROR_MESSAGES } from "../../constants/errorMessages";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import Button from "../kit/Button";
 import EmptyState from "../kit/EmptyState";
 import Screen from "../kit/Screen";
 
 /** The same for every cause, so that a pause, an unmatch and a block look alike. */
 export default function UnavailableProfile() {
-  const navigation = useNavigation();
+  const { returnToTabs } = useScreenExit();
   return (
     <Screen title="Profile">
       <EmptyState
@@ -14,7 +14,7 @@ export default function UnavailableProfile() {
         title="Not available"
         description={ERROR_MESSAGES.profile_unavailable}
       >
-        <Button label="Done" onPress={() => navigation.dispatch(StackActions.popToTop())} />
+        <Button label="Done" onPress={returnToTabs} />
       </EmptyState>
     </Screen>
   );

@@ -12,11 +12,11 @@ import Button from "../kit/Button";
 interface AnswerButtonsProps {
   card: ProfileCard;
   allowance: NudgeAllowance;
-  onCardGone: () => void;
+  onCardRemoved: () => void;
 }
 
-export default function AnswerButtons({ card, allowance, onCardGone }: AnswerButtonsProps) {
-  const { sendNudge, sendPass, isNudging, isPassing } = useCardAnswer(card, onCardGone);
+export default function AnswerButtons({ card, allowance, onCardRemoved }: AnswerButtonsProps) {
+  const { sendNudge, sendPass, isNudging, isPassing } = useCardAnswer(card, onCardRemoved);
   const nowMs = useCurrentTime(MINUTE_MS);
   const hasNudges = allowance.remainingCount > 0;
 

@@ -1,15 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import type { AnsweredNudge } from "../../domain/contract/nudges";
 import { formatNameAndAge } from "../../util/formatting";
 import AppText from "../kit/AppText";
 import Avatar from "../kit/Avatar";
+import IconButton from "../kit/IconButton";
 import Tag from "../kit/Tag";
 import Touchable from "../kit/Touchable";
+import MatchMenu from "../safety/MatchMenu";
 
 export default function AnsweredNudgeRow({ card, matchId }: AnsweredNudge) {
   const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const closeMenu = () => setIsMenuOpen(false);
+  const { profileId, displayName } = card;
   const person = (
     <>
       <Avatar url={card.photos[0]?.avatarUrl} />
@@ -24,12 +30,31 @@ export default function AnsweredNudgeRow({ card, matchId }: AnsweredNudge) {
     </>
   );
 
-  if (matchId === null) return <View style={styles.row}>{person}</View>;
+  if (matchId !== null) {
+    return (
+      <Touchable onPress={() => navigation.navigate("Chat", { matchId })} style={styles.row}>
+        {person}
+        <Tag icon="heart" label="Matched" />
+      </Touchable>
+    );
+  }
   return (
-    <Touchable onPress={() => navigation.navigate("Chat", { matchId })} style={styles.row}>
+    <View style={styles.row}>
       {person}
-      <Tag icon="heart" label="Matched" />
-    </Touchable>
+      <IconButton
+        icon="ellipsis-vertical"
+        color="muted"
+        label={`Options for ${displayName}`}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && (
+        <MatchMenu
+          target={{ profileId, displayName }}
+          onMatchEnded={closeMenu}
+          onClose={closeMenu}
+        />
+      )}
+    </View>
   );
 }
 

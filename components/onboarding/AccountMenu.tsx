@@ -6,7 +6,7 @@ import ListRow from "../kit/ListRow";
 import Sheet from "../kit/Sheet";
 import SignOutSheet from "../settings/SignOutSheet";
 
-/** The account actions that must stay within reach while the tabs are not. */
+/** Account actions for onboarding, when the Settings tab is unavailable. */
 export default function AccountMenu() {
   const navigation = useNavigation();
   const hasSwitchedMode = useAccount().user.lastModeSwitchAt !== null;

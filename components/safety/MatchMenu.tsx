@@ -8,31 +8,50 @@ import BlockSheet from "./BlockSheet";
 import UnmatchSheet from "./UnmatchSheet";
 
 interface MatchMenuProps {
-  target: Required<ProfileTarget>;
+  target: ProfileTarget;
+  description?: string;
   /** Called after an unmatch or a block. */
   onMatchEnded: () => void;
+  /** Called before the Report screen opens. */
+  onReport?: () => void;
   onClose: () => void;
 }
 
-/** The Unmatch / Block / Report menu with its confirmations. */
-export default function MatchMenu({ target, onMatchEnded, onClose }: MatchMenuProps) {
+/** Block and Report with their confirmations, and Unmatch if `target` has a `matchId`. */
+export default function MatchMenu({
+  target,
+  description,
+  onMatchEnded,
+  onClose,
+  onReport = onClose,
+}: MatchMenuProps) {
   const navigation = useNavigation();
   const [step, setStep] = useState<"menu" | "unmatch" | "block">("menu");
+  const { matchId, displayName } = target;
 
   function openReport() {
-    onClose();
+    onReport();
     navigation.navigate("Report", target);
   }
 
-  if (step === "unmatch") {
-    return <UnmatchSheet {...target} onUnmatched={onMatchEnded} onClose={onClose} />;
+  if (step === "unmatch" && matchId) {
+    return (
+      <UnmatchSheet
+        matchId={matchId}
+        displayName={displayName}
+        onUnmatched={onMatchEnded}
+        onClose={onClose}
+      />
+    );
   }
   if (step === "block") {
     return <BlockSheet target={target} onBlocked={onMatchEnded} onClose={onClose} />;
   }
   return (
-    <Sheet title={target.displayName} onClose={onClose}>
-      <ListRow icon="heart-dislike-outline" label="Unmatch" onPress={() => setStep("unmatch")} />
+    <Sheet title={displayName} description={description} onClose={onClose}>
+      {matchId && (
+        <ListRow icon="heart-dislike-outline" label="Unmatch" onPress={() => setStep("unmatch")} />
+      )}
       <ListRow icon="ban-outline" label="Block" onPress={() => setStep("block")} />
       <ListRow icon="flag-outline" label="Report" isDestructive onPress={openReport} />
       <Button label="Cancel" variant="text" onPress={onClose} />

@@ -7,8 +7,8 @@ import { playNudgeHaptic } from "../../util/haptics";
 import { showToast } from "../../util/toasts";
 import { useCallableMutation } from "../useCallable";
 
-/** Nudges or passes on `card`. `onCardGone` runs once the card has left the batch. */
-export function useCardAnswer({ profileId, displayName }: ProfileCard, onCardGone: () => void) {
+/** Nudges or passes on `card`. `onCardRemoved` runs once the card has left the batch. */
+export function useCardAnswer({ profileId, displayName }: ProfileCard, onCardRemoved: () => void) {
   const queryClient = useQueryClient();
 
   function removeCard(allowance?: NudgeAllowance) {
@@ -40,9 +40,9 @@ export function useCardAnswer({ profileId, displayName }: ProfileCard, onCardGon
 
   // Callbacks given to `mutate` do not run if the member has already left the screen.
   const screenCallbacks = {
-    onSuccess: onCardGone,
+    onSuccess: onCardRemoved,
     onError: (error: Error) => {
-      if (getErrorCode(error) === "profile_unavailable") onCardGone();
+      if (getErrorCode(error) === "profile_unavailable") onCardRemoved();
     },
   };
 

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useMutationState } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useMatch, useMatches } from "../../context/MatchesContext";
 import { useActiveProfile } from "../../context/SessionContext";
 import { playMatchHaptic } from "../../util/haptics";
@@ -8,9 +7,7 @@ import { useCallableMutation } from "../useCallable";
 
 /** Returns the match, and records that its match moment has been shown. */
 export function useMatchMoment(matchId: string) {
-  const { mutate } = useCallableMutation("acknowledgeMatch", {
-    mutationKey: ["acknowledgeMatch", matchId],
-  });
+  const { mutate } = useCallableMutation("acknowledgeMatch");
 
   useEffect(() => {
     mutate({ matchId });
@@ -26,16 +23,16 @@ export function useMatchMomentNavigation(): void {
   const isFocused = useIsFocused();
   const profile = useActiveProfile();
   // The member can close the screen before the server has recorded that it was shown.
-  const shownIds = useMutationState({
-    filters: { mutationKey: ["acknowledgeMatch"] },
-    select: (mutation) => mutation.options.mutationKey?.[1],
-  });
-  const matchId = useMatches().data?.find(
-    ({ id, card, unseenProfileIds }) =>
-      card !== null && unseenProfileIds.includes(profile.id) && !shownIds.includes(id),
-  )?.id;
+  const shownIds = useRef(new Set<string>());
+  const matches = useMatches().data;
 
   useEffect(() => {
-    if (isFocused && matchId) navigation.navigate("MatchMoment", { matchId });
-  }, [isFocused, matchId, navigation]);
+    const match = matches?.find(
+      ({ id, card, unseenProfileIds }) =>
+        card !== null && unseenProfileIds.includes(profile.id) && !shownIds.current.has(id),
+    );
+    if (!isFocused || !match) return;
+    shownIds.current.add(match.id);
+    navigation.navigate("MatchMoment", { matchId: match.id });
+  }, [isFocused, matches, profile.id, navigation]);
 }

@@ -20,7 +20,7 @@ function getSavedDetails(profile: ProfileDocument): ProfileDraft {
  * The form for the active profile. Each edit is stored as a draft, because Android can end the
  * app while the camera is open.
  */
-export function useProfileEditor(onSaved: () => void) {
+export function useProfileEditor(onSaved: () => void, { keepsDraft = true } = {}) {
   const profile = useActiveProfile();
   const draftKey = `profileDraft:${profile.id}`;
   const { control, formState, handleSubmit, reset, subscribe } = useForm<ProfileDetails>({
@@ -28,10 +28,15 @@ export function useProfileEditor(onSaved: () => void) {
     defaultValues: getSavedDetails(profile),
   });
   const save = useCallableMutation("saveProfile", {
-    onSuccess: () => writeStoredValue(draftKey, null),
+    onSuccess: deleteDraft,
   });
 
+  function deleteDraft() {
+    if (keepsDraft) writeStoredValue(draftKey, null).catch(showErrorToast);
+  }
+
   useEffect(() => {
+    if (!keepsDraft) return;
     readStoredValue<ProfileDraft>(draftKey)
       .then((draft) => draft && reset(draft, { keepDefaultValues: true }))
       .catch(showErrorToast);
@@ -42,7 +47,7 @@ export function useProfileEditor(onSaved: () => void) {
         if (type === "change") writeStoredValue(draftKey, values).catch(showErrorToast);
       },
     });
-  }, [draftKey, reset, subscribe]);
+  }, [keepsDraft, draftKey, reset, subscribe]);
 
   function saveProfile() {
     void handleSubmit(
@@ -53,7 +58,7 @@ export function useProfileEditor(onSaved: () => void) {
 
   function discardDraft() {
     reset();
-    writeStoredValue(draftKey, null).catch(showErrorToast);
+    deleteDraft();
   }
 
   return {

@@ -3,9 +3,11 @@ import CardDetail from "../../components/cards/CardDetail";
 import UnavailableProfile from "../../components/cards/UnavailableProfile";
 import AnswerButtons from "../../components/discovery/AnswerButtons";
 import { useBatch } from "../../hooks/discovery/useBatch";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import type { ScreenProps } from "../../types/navigation";
 
-export default function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileDetail">) {
+export default function ProfileDetailScreen({ route }: ScreenProps<"ProfileDetail">) {
+  const { closeScreen } = useScreenExit();
   const { data: batch } = useBatch();
   const currentCard = batch?.cards.find(({ profileId }) => profileId === route.params.profileId);
   // An answered card leaves the batch while this screen is still sliding out.
@@ -16,13 +18,7 @@ export default function ProfileDetailScreen({ navigation, route }: ScreenProps<"
   return (
     <CardDetail
       card={card}
-      footer={
-        <AnswerButtons
-          card={card}
-          allowance={batch.allowance}
-          onCardGone={() => navigation.goBack()}
-        />
-      }
+      footer={<AnswerButtons card={card} allowance={batch.allowance} onCardRemoved={closeScreen} />}
     />
   );
 }

@@ -4,16 +4,22 @@ import PhotoEditor from "../../components/photos/PhotoEditor";
 import AboutFields from "../../components/profile/AboutFields";
 import PreferenceFields from "../../components/profile/PreferenceFields";
 import { useProfileEditor } from "../../hooks/profile/useProfileEditor";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import type { ScreenProps } from "../../types/navigation";
 import { showToast } from "../../util/toasts";
 import UnsavedChangesGuard from "../../components/profile/UnsavedChangesGuard";
 
-export default function ProfileEditScreen({ navigation, route }: ScreenProps<"ProfileEdit">) {
+export default function ProfileEditScreen({ route }: ScreenProps<"ProfileEdit">) {
   const isPreferencesOnly = route.params?.isPreferencesOnly ?? false;
-  const editor = useProfileEditor(() => {
-    showToast("Profile saved");
-    navigation.goBack();
-  });
+  const { closeScreen } = useScreenExit();
+  // A restored draft of the name or bio would be published without being on screen.
+  const editor = useProfileEditor(
+    () => {
+      showToast("Profile saved");
+      closeScreen();
+    },
+    { keepsDraft: !isPreferencesOnly },
+  );
 
   return (
     <Screen

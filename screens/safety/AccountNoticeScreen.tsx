@@ -17,7 +17,7 @@ import { describeStanding } from "../../util/describeStanding";
 
 export default function AccountNoticeScreen({ navigation }: ScreenProps<"AccountNotice">) {
   const { user } = useAccount();
-  const [isSigningOut, setIsSigningOut] = useState(false);
+  const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
   const acknowledgement = useCallableMutation("acknowledgeWarning");
   const { reason, ...summary } = describeStanding(user);
   const isWarning = isInGoodStanding(user);
@@ -62,7 +62,7 @@ export default function AccountNoticeScreen({ navigation }: ScreenProps<"Account
             <ListRow
               icon="log-out-outline"
               label="Sign out"
-              onPress={() => setIsSigningOut(true)}
+              onPress={() => setIsSignOutSheetOpen(true)}
             />
             <ListRow
               icon="trash-outline"
@@ -73,7 +73,7 @@ export default function AccountNoticeScreen({ navigation }: ScreenProps<"Account
           </>
         )}
       </View>
-      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
+      {isSignOutSheetOpen && <SignOutSheet onClose={() => setIsSignOutSheetOpen(false)} />}
     </Screen>
   );
 }
