@@ -1,11 +1,6 @@
 import { getTimestamp } from "../../functions/src/dependencies";
 import { createCallPair } from "../support/calls";
-import {
-  connectCall,
-  connectLoopbackCall,
-  openWithWebRtc,
-  tapButton,
-} from "./steps/calls";
+import { connectCall, connectLoopbackCall, openWithWebRtc, tapButton } from "./steps/calls";
 import { buildCameraOptions, getLiveTrackKinds } from "./steps/camera";
 import { getTab, getThread, openChat } from "./steps/chat";
 import { expect, test } from "./support";

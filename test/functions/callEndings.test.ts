@@ -33,6 +33,14 @@ describe("endCall", () => {
     expect(await pair.readThread()).toMatchObject([{ readAt: null, call: { outcome: "missed" } }]);
   });
 
+  test("keeps a message whose id equals the call id", async ({ backend, pair }) => {
+    const { matchId, callId } = await pair.connectCall();
+    await backend.collections.getMessages(matchId).doc(callId).create({ body: "Hello" });
+    await backend.callAs(pair.callee, "endCall", { matchId, callId });
+    expect(await pair.readCallStates()).toEqual(["ended"]);
+    expect(await pair.readThread()).toContainEqual({ body: "Hello" });
+  });
+
   test("ignores a member outside the call", async ({ backend, pair }) => {
     await backend.callAs(await backend.createMember(), "endCall", await pair.connectCall());
     expect(await pair.readCallStates()).toEqual(["active"]);

@@ -77,6 +77,26 @@ describe("a call to a busy member", () => {
   });
 });
 
+describe("a member whose live call's document was deleted", () => {
+  async function startDeletedCall(backend, pair) {
+    const reference = await pair.startCall();
+    await backend.collections.getCalls(pair.matchId).doc(reference.callId).delete();
+    return reference;
+  }
+
+  test.for(["caller", "callee"])("can be the %s of a new call", async (role, { backend, pair }) => {
+    await startDeletedCall(backend, pair);
+    const otherPair = await createCallPair(backend, { [role]: pair.caller });
+    const reference = await otherPair.startCall();
+    expect(await otherPair.readLiveCalls()).toEqual([reference, reference]);
+  });
+
+  test("is freed by endCall", async ({ backend, pair }) => {
+    await backend.callAs(pair.caller, "endCall", await startDeletedCall(backend, pair));
+    expect(await backend.readUser(pair.caller)).toMatchObject({ liveCall: null });
+  });
+});
+
 describe("the call limit", () => {
   async function exhaustLimit(backend, pair) {
     for (let count = 0; count < MAX_CALLS_PER_MATCH_PER_HOUR; count += 1) {

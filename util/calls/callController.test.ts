@@ -142,7 +142,7 @@ describe("an incoming call", () => {
   test.for([
     ["the caller cancels", () => harness.emitCall("missed")],
     ["another phone of the account accepts", () => harness.emitCall("active")],
-    ["the match is lost", () => harness.calls.emitError("forbidden")],
+
     ["the server is silent", () => vi.advanceTimersByTime(RING_TIMEOUT_MS)],
   ])("stops ringing without a request when %s", ([, stopRinging]) => {
     harness.receiveCall();
@@ -150,6 +150,13 @@ describe("an incoming call", () => {
     expect(harness.getState().status).toBe("idle");
     expect(harness.server.declineCall).not.toHaveBeenCalled();
     expect(harness.server.endCall).not.toHaveBeenCalled();
+  });
+
+  test("stops ringing and is ended when its match is lost", () => {
+    harness.receiveCall();
+    harness.calls.emitError("forbidden");
+    expect(harness.getState().status).toBe("idle");
+    expect(harness.server.endCall).toHaveBeenCalledWith(REFERENCE);
   });
 
   test("is not ended by a phone whose acceptance came second", async () => {

@@ -1,5 +1,6 @@
 import type { CallReference } from "../../domain/contract/calls";
 import type { CallDocument } from "../../domain/documents/call";
+import { getErrorCode } from "../../domain/errors";
 import type { CallDependencies } from "../../types/calls";
 import { CallSession } from "./CallSession";
 import { IDLE_STATE, isLiveCall, type CallState } from "./callState";
@@ -44,12 +45,17 @@ export function createCallController(dependencies: CallDependencies) {
 
   /** Follows the account's `liveCall`. Call the returned function once it is no longer live. */
   function watchLiveCall(reference: CallReference, profileId: string): () => void {
-    const unsubscribe = dependencies.server.watchCall(reference)({
+    const { server, onError } = dependencies;
+    const unsubscribe = server.watchCall(reference)({
       onValue(call) {
         const isRinging = call?.state === "ringing" && call.calleeProfileId === profileId;
         setRingingCall(isRinging ? call : null);
       },
-      onError: () => setRingingCall(null),
+      onError(error) {
+        setRingingCall(null);
+        // A call to a busy member can outlive its match, and would stay the account's `liveCall`.
+        if (getErrorCode(error) === "forbidden") server.endCall(reference).catch(onError);
+      },
     });
     return () => {
       unsubscribe();

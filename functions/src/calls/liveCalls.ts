@@ -14,6 +14,7 @@ export function queryParticipants({ users }: Collections, call: CallDocument) {
   return users.where("liveCall.callId", "==", call.id);
 }
 
+/** Also returns undefined if the call was deleted with the account of a busy callee. */
 export async function readLiveCall(
   { collections }: Dependencies,
   transaction: Transaction,

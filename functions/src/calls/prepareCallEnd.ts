@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { Transaction } from "firebase-admin/firestore";
 import { CALL_LEASE_MS, type CallDocument } from "../../../domain/documents/call";
 import type { CallSummary } from "../../../domain/documents/message";
@@ -28,6 +29,8 @@ export async function prepareCallEnd(
   const participants = await transaction.get(queryParticipants(collections, call));
   const outcome: CallSummary["outcome"] = call.state === "active" ? "ended" : unansweredOutcome;
   const endedAt = getTimestamp(clock);
+  // Members choose their message ids, so a predictable id could be taken to fail this transaction.
+  const clientId = randomUUID();
 
   return () => {
     const reference = collections.getCalls(matchId).doc(id);
@@ -38,8 +41,8 @@ export async function prepareCallEnd(
     for (const profileId of [callerProfileId, calleeProfileId]) {
       transaction.delete(collections.getSignals(matchId, id).doc(profileId));
     }
-    transaction.create(collections.getMessages(matchId).doc(id), {
-      clientId: id,
+    transaction.create(collections.getMessages(matchId).doc(clientId), {
+      clientId,
       matchId,
       senderProfileId: callerProfileId,
       body: "",

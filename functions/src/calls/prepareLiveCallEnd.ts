@@ -11,6 +11,8 @@ export async function prepareLiveCallEnd(
   transaction: Transaction,
   user: UserDocument,
 ): Promise<ApplyWrites> {
+  if (user.liveCall === null) return () => {};
   const call = await readLiveCall(dependencies, transaction, user);
-  return call ? prepareCallEnd(dependencies, transaction, call) : () => {};
+  if (call) return prepareCallEnd(dependencies, transaction, call);
+  return () => transaction.update(dependencies.collections.users.doc(user.id), { liveCall: null });
 }

@@ -49,16 +49,17 @@ export const startCall: Handler<"startCall"> = async (dependencies, caller, { ma
     const user = await lockUser(dependencies, transaction, caller.id);
     const callerProfileId = requireActiveProfileId(user);
     const callee = await readCallee(dependencies, transaction, matchId, callerProfileId);
+    const ownCall = await readLiveCall(dependencies, transaction, user);
     const calleeCall = await readLiveCall(dependencies, transaction, callee);
 
     // Two members who call each other get one call: the second request accepts the first.
-    const isFreeToAccept = user.liveCall === null || user.liveCall.callId === calleeCall?.id;
+    const isFreeToAccept = !ownCall || ownCall.id === calleeCall?.id;
     if (calleeCall && isFreeToAccept && canAccept(user, calleeCall, clock)) {
       activateCall(dependencies, transaction, calleeCall);
       assignLiveCall(dependencies, transaction, user, calleeCall);
       return buildJoinedCall(dependencies, calleeCall.id);
     }
-    if (user.liveCall) throw new DaylitError("call_in_progress");
+    if (ownCall) throw new DaylitError("call_in_progress");
 
     const limit = getCallLimit(matchId);
     const countCall = await prepareRateLimit(dependencies, transaction, limit, user.id);
@@ -77,7 +78,7 @@ export const startCall: Handler<"startCall"> = async (dependencies, caller, { ma
     transaction.create(collections.getCalls(matchId).doc(call.id), call);
     assignLiveCall(dependencies, transaction, user, call);
     // A call to a busy member times out unanswered. A refusal would reveal their other call.
-    if (callee.liveCall === null) assignLiveCall(dependencies, transaction, callee, call);
+    if (!calleeCall) assignLiveCall(dependencies, transaction, callee, call);
     return buildJoinedCall(dependencies, call.id);
   });
 };
