@@ -5,7 +5,9 @@ import { computePerceptualHash } from "./perceptualHash";
 
 export const CARD_WIDTH_PIXELS = 1080;
 const AVATAR_SIDE_PIXELS = 192;
-const WEBP_QUALITY = 75;
+/** Effort 2 takes half the time of the default, for files about 5% larger. */
+const WEBP_OPTIONS = { quality: 75, effort: 2 };
+const FULL_WEBP_OPTIONS = { quality: 80, effort: 0 };
 
 export interface RenderedPhoto {
   /** Upright sRGB WebP files. They are encoded from raw pixels, so they hold no metadata. */
@@ -18,16 +20,12 @@ export interface RenderedPhoto {
 export async function renderCopies(bytes: Uint8Array): Promise<RenderedPhoto> {
   const bitmap = await decodeImage(bytes);
   const [full, card, avatar, perceptualHash] = await Promise.all([
-    // The full copy is rarely downloaded, so it trades a few percent of size for encoding time.
-    openBitmap(bitmap).webp({ quality: 80, effort: 1 }).toBuffer(),
+    openBitmap(bitmap).webp(FULL_WEBP_OPTIONS).toBuffer(),
     openBitmap(bitmap)
       .resize({ width: CARD_WIDTH_PIXELS, withoutEnlargement: true })
-      .webp({ quality: WEBP_QUALITY })
+      .webp(WEBP_OPTIONS)
       .toBuffer(),
-    openBitmap(bitmap)
-      .resize(AVATAR_SIDE_PIXELS, AVATAR_SIDE_PIXELS)
-      .webp({ quality: WEBP_QUALITY })
-      .toBuffer(),
+    openBitmap(bitmap).resize(AVATAR_SIDE_PIXELS, AVATAR_SIDE_PIXELS).webp(WEBP_OPTIONS).toBuffer(),
     computePerceptualHash(bitmap),
   ]);
   return { copies: { full, card, avatar }, perceptualHash };

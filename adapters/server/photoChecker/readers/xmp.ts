@@ -13,7 +13,7 @@ function readJpegPackets(file: Buffer): string[] {
     .map(({ payload }) => payload.toString("utf8", length));
 }
 
-/** A HEIC stores XMP as plain text, with one packet for each of its images. */
+/** Finds uncompressed packets anywhere in `file`. A HEIC has one for each of its images. */
 function scanForPackets(file: Buffer): string[] {
   const packets: string[] = [];
   let start = file.indexOf("<x:xmpmeta");
@@ -31,7 +31,8 @@ export async function readXmp(file: Buffer, format: ImageFormat): Promise<string
   if (format === "jpeg") return readJpegPackets(file).join("\n");
   if (format === "heic") return scanForPackets(file).join("\n");
   const { xmp } = await sharp(file, { failOn: "error" }).metadata();
-  return xmp?.toString() ?? "";
+  // sharp reads only the PNG chunks that come before the pixels.
+  return xmp?.toString() ?? scanForPackets(file).join("\n");
 }
 
 /**
@@ -40,7 +41,7 @@ export async function readXmp(file: Buffer, format: ImageFormat): Promise<string
  */
 export function readXmpValues(xmp: string, property: string): string[] {
   const attribute = String.raw`(?:\s+rdf:resource)?\s*=\s*(?:"([^"<]*)"|'([^'<]*)')`;
-  const element = String.raw`(?:\s[^<>]{0,200})?>(?:\s*<rdf:\w+[^<>]{0,200}>){0,2}([^<]*)`;
+  const element = String.raw`(?:\s[^<>]{0,200})?>(?:\s*<rdf:[^<>]{0,200}>){0,2}([^<]*)`;
   const pattern = new RegExp(`:${property}(?:${attribute}|${element})`, "g");
   return [...xmp.matchAll(pattern)]
     .map((match) => (match[1] ?? match[2] ?? match[3] ?? "").trim())

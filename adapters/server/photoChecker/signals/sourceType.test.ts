@@ -33,6 +33,12 @@ it("finds a generative edit in a JPEG with extended XMP and a gain map", async (
   expect(checkSourceType(await readPhoto(file))).toEqual(AI_FINDINGS);
 });
 
+it("finds a label that follows the pixels of a PNG", async () => {
+  const image = await drawSolidColor(320, 320).png().toBuffer();
+  const xmp = Buffer.from(buildXmp(buildProperty("trainedAlgorithmicMedia")));
+  expect(checkSourceType(await readPhoto(Buffer.concat([image, xmp])))).toEqual(AI_FINDINGS);
+});
+
 it("finds a generative edit in a HEIC", async () => {
   const xmp = buildXmp(buildProperty("compositeWithTrainedAlgorithmicMedia"));
   expect(checkSourceType(await readPhoto(buildHeic({ xmp })))).toEqual(AI_FINDINGS);
