@@ -1,13 +1,9 @@
-import { randomUUID } from "node:crypto";
-import { vi } from "vitest";
 import { hashAddress } from "../../../functions/src/auth/addresses";
 import { handleMessageCreated } from "../../../functions/src/messages/handleMessageCreated";
-import { checkPhoto } from "../../../functions/src/photos/checkPhoto";
-import { uploadPhoto } from "../../../functions/src/photos/uploadPhoto";
 import { insertMessage } from "../../support/messages";
 import { decideCase, fileReport } from "../../support/moderation";
 import { registerPasskey } from "../../support/passkeys";
-import { createPlainJpeg } from "../../support/plainJpeg";
+import { uploadCheckedPhoto, uploadPendingPhoto } from "../../support/photos";
 import { requestCode, signUp } from "../../support/signIn";
 
 /** Values that no other fixture uses, so that a search for them finds only this member's data. */
@@ -22,21 +18,6 @@ const POSITION = { lat: 38.77, lng: -9.19 };
 
 export const MESSAGE_BODY = "A message from the deleted member";
 
-async function uploadJpeg(backend, member) {
-  const parameters = { profileId: member.profileId, uploadId: randomUUID() };
-  const user = await backend.readUser(member);
-  const { photoId } = await uploadPhoto(backend, user, parameters, await createPlainJpeg());
-  member.photoIds.push(photoId);
-  return photoId;
-}
-
-async function addCheckedPhoto(backend, member, score) {
-  const photoId = await uploadJpeg(backend, member);
-  vi.spyOn(backend.photoChecker, "check").mockResolvedValueOnce({ score });
-  await checkPhoto(backend, photoId);
-  return photoId;
-}
-
 async function completeActiveProfile(backend, member, details) {
   const { activeMode, activeProfileId: profileId } = await backend.readUser(member);
   Object.assign(member, { mode: activeMode, profileId });
@@ -45,7 +26,7 @@ async function completeActiveProfile(backend, member, details) {
     profileId,
     details: { ...details, displayName, bio },
   });
-  await addCheckedPhoto(backend, member, 0.1);
+  await uploadCheckedPhoto(backend, member, { score: 0.1 });
 }
 
 async function answerCard(backend, viewer, answer, { profileId }) {
@@ -96,7 +77,7 @@ export async function createMemberHistory(backend) {
     ...Array.from({ length: 4 }, () => backend.createMember()),
   ]);
   const { email, birthDate } = PERSONAL_DATA;
-  const member = { ...(await signUp(backend, email, { birthDate })), photoIds: [] };
+  const member = await signUp(backend, email, { birthDate });
   await configureDevice(backend, member);
 
   await backend.callAs(member, "chooseMode", { mode: "hookups" });
@@ -107,10 +88,10 @@ export async function createMemberHistory(backend) {
 
   await backend.callAs(member, "switchMode", { mode: "relationship", confirmation: "SWITCH" });
   await completeActiveProfile(backend, member, survivor.details);
-  const photoId = await addCheckedPhoto(backend, member, 0.5);
+  const photoId = await uploadCheckedPhoto(backend, member, { score: 0.5 });
   await backend.callAs(moderator, "rejectPhoto", { photoId, reason: "retouched" });
-  await addCheckedPhoto(backend, member, 0.5);
-  await uploadJpeg(backend, member);
+  await uploadCheckedPhoto(backend, member, { score: 0.5 });
+  await uploadPendingPhoto(backend, member);
 
   await answerCard(backend, member, "pass", blocker);
   await answerCard(backend, blocker, "pass", member);
@@ -127,6 +108,7 @@ export async function createMemberHistory(backend) {
   const activeMatchId = await matchAndMessage(backend, member, survivor);
   await connectCall(backend, member, survivor, activeMatchId);
 
+  const photos = await backend.collections.photos.where("userId", "==", member.userId).get();
   return {
     member,
     survivor,
@@ -137,7 +119,7 @@ export async function createMemberHistory(backend) {
       member.userId,
       PERSONAL_DATA.displayName,
       PERSONAL_DATA.bio,
-      ...member.photoIds,
+      ...photos.docs.map(({ id }) => id),
     ],
     privateValues: [
       email,

@@ -5,7 +5,7 @@ import { createCallPair } from "../../support/calls";
 import { insertMessage } from "../../support/messages";
 import { fileReport } from "../../support/moderation";
 import { registerPasskey } from "../../support/passkeys";
-import { createPlainJpeg } from "../../support/plainJpeg";
+import { createJpeg } from "../../support/photos";
 import { readStoredData } from "../../support/storedData";
 import { CALLERS, getExpectedOutcome } from "./callers";
 import { ACCEPTED, buildEndpointTable, NO_EFFECT } from "./endpointTable";
@@ -52,7 +52,7 @@ function listMalformedInputs(input) {
 
 beforeAll(async () => {
   backend = createBackend();
-  server = await startFunctionsServer(backend, await createPlainJpeg());
+  server = await startFunctionsServer(backend, await createJpeg());
   resources = await createOwnedResources();
 });
 
