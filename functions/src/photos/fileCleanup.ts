@@ -3,6 +3,7 @@ import * as logger from "firebase-functions/logger";
 import { hasCopies, PHOTO_SIZES } from "../../../domain/photos";
 import { getCollection } from "../collections";
 import { getTimestamp, type Dependencies } from "../dependencies";
+import { getEvidencePhotos } from "../reports/evidencePhotos";
 import type { PhotoDocument } from "./photoDocument";
 import { getCopyPath, getOriginalPath } from "./photoPaths";
 import { ATTEMPT_TIMEOUT_MS } from "./timeouts";
@@ -41,14 +42,19 @@ function getUnusedPaths(photoId: string, photo: PhotoDocument | undefined): stri
 
 /**
  * Deletes the files that the current state of `photoId` does not need. Returns false if that
- * failed, in which case the scheduled cleanup repeats it.
+ * failed, or if a report has yet to copy them. The scheduled cleanup then repeats it.
  */
 export async function deleteUnusedFiles(
-  { collections, mediaStore }: Dependencies,
+  dependencies: Dependencies,
   photoId: string,
 ): Promise<boolean> {
+  const { collections, mediaStore } = dependencies;
   try {
     const photo = (await collections.photos.doc(photoId).get()).data();
+    if (photo === undefined) {
+      const evidence = (await getEvidencePhotos(dependencies).doc(photoId).get()).data();
+      if (evidence?.state === "pending") return false;
+    }
     await Promise.all(getUnusedPaths(photoId, photo).map((path) => mediaStore.delete(path)));
     return true;
   } catch (error) {

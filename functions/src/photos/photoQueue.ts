@@ -5,6 +5,7 @@ import { hasCopies, type PhotoSummary } from "../../../domain/photos";
 import { MAX_QUEUE_COUNT } from "../../../domain/reports";
 import type { Dependencies } from "../dependencies";
 import type { MediaStore } from "../interfaces";
+import { countDocuments } from "../moderation/countDocuments";
 import { buildCardPhoto, getPublicAge } from "../profiles/buildCard";
 import type { Handler } from "../serverModule";
 import { readDocuments } from "../transactions";
@@ -17,9 +18,8 @@ function getQueueQuery({ collections }: Dependencies) {
   return collections.photos.where("status", "==", "needs_review");
 }
 
-async function countOwnPhotos(dependencies: Dependencies, moderatorId: string): Promise<number> {
-  const query = getQueueQuery(dependencies).where("userId", "==", moderatorId);
-  return (await query.count().get()).data().count;
+function countOwnPhotos(dependencies: Dependencies, moderatorId: string): Promise<number> {
+  return countDocuments(getQueueQuery(dependencies).where("userId", "==", moderatorId));
 }
 
 async function buildReviewPhoto(
@@ -72,7 +72,9 @@ export const getPhotoQueue: Handler<"getPhotoQueue"> = async (dependencies, call
 
 /** Counts the photos that the caller can decide, up to `MAX_QUEUE_COUNT`. */
 export const countPhotoQueue: Handler<"countPhotoQueue"> = async (dependencies, caller) => {
-  const ownCount = await countOwnPhotos(dependencies, caller.id);
-  const query = getQueueQuery(dependencies).limit(MAX_QUEUE_COUNT + ownCount);
-  return (await query.count().get()).data().count - ownCount;
+  const [totalCount, ownCount] = await Promise.all([
+    countDocuments(getQueueQuery(dependencies)),
+    countOwnPhotos(dependencies, caller.id),
+  ]);
+  return totalCount === MAX_QUEUE_COUNT ? totalCount : totalCount - ownCount;
 };

@@ -23,14 +23,14 @@ export async function processOriginal(
 ): Promise<CheckOutcome> {
   const { renderCopies } = await import("../images/renderCopies");
   const path = getOriginalPath(photoId);
-  const checking = applyTimeout(photoChecker.check(path), checkerTimeoutMs);
-  const rendering = readMedia(mediaStore, path).then(renderCopies);
+  const checkPromise = applyTimeout(photoChecker.check(path), checkerTimeoutMs);
+  const renderPromise = readMedia(mediaStore, path).then(renderCopies);
   // If one fails, the other must not still hold a decode when the next photo starts.
-  await Promise.allSettled([checking, rendering]);
+  await Promise.allSettled([checkPromise, renderPromise]);
 
   try {
-    const { copies, perceptualHash } = await rendering;
-    const result = await checking;
+    const { copies, perceptualHash } = await renderPromise;
+    const result = await checkPromise;
     scoreSchema.parse(result.score);
     const writes = PHOTO_SIZES.map((size) =>
       mediaStore.put(getCopyPath(photoId, size), copies[size]),

@@ -12,8 +12,8 @@ const RETRY_PAGE_SIZE = 30;
 /** `evidencePhotos/{photoId}`. A photo's bytes never change, so all reports share one copy. */
 interface EvidencePhotoDocument {
   id: string;
-  /** "lost": the photo was removed before a failed copy could be retried. */
-  state: "pending" | "copied" | "lost";
+  /** While it is "pending", the photo's files are kept even if the photo is removed. */
+  state: "pending" | "copied";
 }
 
 export function getEvidencePhotos({ firestore }: Dependencies) {
@@ -65,11 +65,5 @@ export async function retryEvidencePhotos(dependencies: Dependencies): Promise<v
     .where("state", "==", "pending")
     .limit(RETRY_PAGE_SIZE)
     .get();
-  await Promise.all(
-    pending.docs.map(async ({ id, ref, updateTime }) => {
-      const source = await dependencies.collections.photos.doc(id).get();
-      if (source.data()?.status === "approved") await copyEvidencePhoto(dependencies, id);
-      else await ref.update({ state: "lost" }, { lastUpdateTime: updateTime });
-    }),
-  );
+  await Promise.all(pending.docs.map(({ id }) => copyEvidencePhoto(dependencies, id)));
 }

@@ -1,9 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, vi } from "vitest";
-import {
-  getEvidencePhotos,
-  retryEvidencePhotos,
-} from "../../../functions/src/reports/evidencePhotos";
+import { CLEANUP_DELAY_MS, cleanUpPhotoFiles } from "../../../functions/src/photos/fileCleanup";
+import { retryEvidencePhotos } from "../../../functions/src/reports/evidencePhotos";
 import {
   decideCase,
   fileReport,
@@ -13,6 +11,7 @@ import {
   sanctionMember,
 } from "../../support/moderation";
 import { deleteAccount } from "../../support/deletion";
+import { listStoredPaths } from "../../support/photos";
 import { renameProfile, switchToHookups, test } from "./fixtures";
 
 async function readSubmission(backend, moderator, reportId, submissionIndex = 0) {
@@ -183,14 +182,35 @@ describe("evidence", () => {
     expect((await readSubmission(backend, moderator, reportId)).photos).toHaveLength(1);
   });
 
-  test("is not retried once the photo is removed", async ({ backend, reporter, reported }) => {
+  test("survives the photo's removal before the retry", async ({
+    backend,
+    reporter,
+    reported,
+    moderator,
+  }) => {
+    vi.spyOn(backend.mediaStore, "put").mockRejectedValueOnce(new Error("Media store unreachable"));
+    const reportId = await fileReport(backend, reporter, reported);
+    await removeFirstPhoto(backend, reported);
+    await retryEvidencePhotos(backend.dependencies);
+
+    const [photo] = (await readSubmission(backend, moderator, reportId)).photos;
+    expect(await (await fetch(photo.url)).text()).toBe("picture");
+  });
+
+  test("lets a removed photo's files be deleted once copied", async ({
+    backend,
+    reporter,
+    reported,
+  }) => {
+    const [{ id: photoId }] = (await backend.readProfile(reported)).photos;
     vi.spyOn(backend.mediaStore, "put").mockRejectedValueOnce(new Error("Media store unreachable"));
     await fileReport(backend, reporter, reported);
     await removeFirstPhoto(backend, reported);
     await retryEvidencePhotos(backend.dependencies);
+    backend.clock.advanceTime(CLEANUP_DELAY_MS);
+    await cleanUpPhotoFiles(backend.dependencies);
 
-    const { docs } = await getEvidencePhotos(backend).get();
-    expect(docs.map((snapshot) => snapshot.data().state)).toEqual(["lost"]);
+    expect(listStoredPaths(backend).join()).not.toContain(`photos/${photoId}`);
   });
 
   test("copies a photo once for any number of reports", async ({ backend, reporter, reported }) => {
