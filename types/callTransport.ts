@@ -28,12 +28,12 @@ export interface LocalMedia {
   setMuted: (isMuted: boolean) => void;
   setCameraFacing: (facing: CameraFacing) => Promise<void>;
   /** Releases the camera and the microphone. */
-  close: () => void;
+  releaseMedia: () => void;
 }
 
 export interface CallMedia extends LocalMedia {
-  /** Nothing leaves the device before this is called, and no callback runs after `close`. */
-  connect: (options: ConnectOptions) => Connection;
+  /** Nothing leaves the device before this is called, and no callback runs after `releaseMedia`. */
+  connectPeer: (options: ConnectOptions) => Connection;
 }
 
 export interface VideoViewProps {

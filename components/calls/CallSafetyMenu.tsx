@@ -1,11 +1,7 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useCallController } from "../../context/CallContext";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import type { ProfileTarget } from "../../types/navigation";
-import Button from "../kit/Button";
-import ListRow from "../kit/ListRow";
-import Sheet from "../kit/Sheet";
-import BlockSheet from "../safety/BlockSheet";
+import MatchMenu from "../safety/MatchMenu";
 
 interface CallSafetyMenuProps {
   target: ProfileTarget;
@@ -14,31 +10,22 @@ interface CallSafetyMenuProps {
 }
 
 export default function CallSafetyMenu({ target, isLive, onClose }: CallSafetyMenuProps) {
-  const navigation = useNavigation();
   const { closeCall } = useCallController();
-  const [isBlocking, setIsBlocking] = useState(false);
+  const { returnToTabs } = useScreenExit();
 
-  // Nobody should stay on camera while they write a report about the person watching.
-  function openReport() {
+  function handleMatchEnded() {
     closeCall();
-    navigation.navigate("Report", target);
+    returnToTabs();
   }
 
-  function returnToTabs() {
-    closeCall();
-    navigation.dispatch(StackActions.popToTop());
-  }
-
-  if (isBlocking) return <BlockSheet target={target} onBlocked={returnToTabs} onClose={onClose} />;
   return (
-    <Sheet
-      title={target.displayName}
-      description={isLive ? "Either one ends the call. We won't tell them why." : undefined}
+    <MatchMenu
+      target={target}
+      description={isLive ? "Each of these ends the call. We won't tell them why." : undefined}
+      onMatchEnded={handleMatchEnded}
+      // Nobody should stay on camera while they write a report about the person watching.
+      onReport={closeCall}
       onClose={onClose}
-    >
-      <ListRow icon="ban-outline" label="Block" onPress={() => setIsBlocking(true)} />
-      <ListRow icon="flag-outline" label="Report" isDestructive onPress={openReport} />
-      <Button label="Cancel" variant="text" onPress={onClose} />
-    </Sheet>
+    />
   );
 }

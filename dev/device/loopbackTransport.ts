@@ -12,7 +12,7 @@ async function openMedia(): Promise<CallMedia> {
 
   return {
     ...localMedia,
-    connect({ onSignal, onEvent }) {
+    connectPeer({ onSignal, onEvent }) {
       onSignal(READY_SIGNAL);
       return {
         receiveSignal(payload) {
@@ -28,9 +28,9 @@ async function openMedia(): Promise<CallMedia> {
       for (const track of remoteStream.getTracks()) remoteStream.removeTrack(track);
       for (const track of localMedia.localStream.getVideoTracks()) remoteStream.addTrack(track);
     },
-    close() {
+    releaseMedia() {
       isAwaitingSignal = false;
-      localMedia.close();
+      localMedia.releaseMedia();
     },
   };
 }

@@ -59,7 +59,7 @@ for (const transportName of ["loopback", "webRtc"]) {
 
     test("fails on a malformed signal", async ({ page }) => {
       await page.evaluate(() => {
-        window.callee.connect();
+        window.callee.connectPeer();
         window.callee.connection.receiveSignal('{"sdp":7}');
       });
       await expect.poll(() => getEventTypes(page)).toEqual([[], ["failed"]]);
@@ -77,21 +77,21 @@ for (const transportName of ["loopback", "webRtc"]) {
       await expectNewFrames(page, "callee");
     });
 
-    test("releases every track on close, also during a flip", async ({ page }) => {
+    test("releases every track on releaseMedia, also during a flip", async ({ page }) => {
       await connectSides(page);
       await page.evaluate(async () => {
         const flip = window.caller.media.setCameraFacing("environment");
-        window.caller.media.close();
-        window.callee.media.close();
+        window.caller.media.releaseMedia();
+        window.callee.media.releaseMedia();
         await flip;
       });
       expect(await getLiveTrackKinds(page)).toEqual([]);
     });
 
-    test("ignores a signal that arrives after close", async ({ page }) => {
+    test("ignores a signal that arrives after releaseMedia", async ({ page }) => {
       await page.evaluate(() => {
-        window.callee.connect();
-        window.callee.media.close();
+        window.callee.connectPeer();
+        window.callee.media.releaseMedia();
         window.callee.connection.receiveSignal("malformed");
       });
       expect(await getEventTypes(page)).toEqual([[], []]);
@@ -109,7 +109,7 @@ test("WebRTC signals no address of the device under the relay-only policy", asyn
         this.addEventListener("icecandidate", ({ candidate }) => candidate ?? resolve());
       }
     };
-    window.caller.connect(undefined, "relay");
+    window.caller.connectPeer(undefined, "relay");
     await gatheringComplete;
     return window.caller.signals.at(-1);
   });

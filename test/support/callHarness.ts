@@ -23,10 +23,10 @@ function createFakeMedia() {
   return {
     localStream: "local stream",
     receiveSignal,
-    connect: vi.fn(() => ({ receiveSignal })),
+    connectPeer: vi.fn(() => ({ receiveSignal })),
     setMuted: vi.fn(),
     setCameraFacing: vi.fn(async () => {}),
-    close: vi.fn(),
+    releaseMedia: vi.fn(),
   };
 }
 
@@ -101,7 +101,8 @@ export function createCallHarness() {
     emitCall,
     clearLiveCall,
     getState: controller.getState,
-    countOpenMedia: () => openedMedia.filter(({ close }) => close.mock.calls.length === 0).length,
+    countOpenMedia: () =>
+      openedMedia.filter(({ releaseMedia }) => releaseMedia.mock.calls.length === 0).length,
     async rejectStep(name, error) {
       pendingSteps[name].shift()?.reject(error);
       await vi.advanceTimersByTimeAsync(0);
@@ -117,6 +118,6 @@ export function createCallHarness() {
       emitCall("ringing");
     },
     emitEvent: (type) =>
-      openedMedia.at(-1)?.connect.mock.lastCall?.[0].onEvent({ type, remoteStream: "remote" }),
+      openedMedia.at(-1)?.connectPeer.mock.lastCall?.[0].onEvent({ type, remoteStream: "remote" }),
   };
 }

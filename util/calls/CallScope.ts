@@ -6,13 +6,13 @@ export class CallScope {
     return this.cleanups === null;
   }
 
-  /** Runs `cleanup` on close, or at once for a resource that arrives after the close. */
+  /** Runs `cleanup` in `releaseResources`, or at once if that has already run. */
   addCleanup(cleanup: () => void): void {
     if (this.cleanups) this.cleanups.push(cleanup);
     else cleanup();
   }
 
-  close(): void {
+  releaseResources(): void {
     const cleanups = this.cleanups ?? [];
     this.cleanups = null;
     for (const cleanup of cleanups) cleanup();

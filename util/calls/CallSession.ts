@@ -84,7 +84,7 @@ export class CallSession {
 
     this.enterPhase({ status: "joining" });
     const media = await this.options.transport.openMedia();
-    this.scope.addCleanup(media.close);
+    this.scope.addCleanup(media.releaseMedia);
     if (this.scope.isClosed) return null;
 
     this.controls = createMediaControls(media, () => this.emitState());
@@ -156,7 +156,7 @@ export class CallSession {
     const { matchId, onState } = this.options;
     clearTimeout(this.phaseTimer);
     this.controls = null;
-    this.scope.close();
+    this.scope.releaseResources();
     onState(ending ? { status: "ended", matchId, ending } : IDLE_STATE);
   }
 }

@@ -47,21 +47,21 @@ function expectEnding(ending) {
 describe("an outgoing call", () => {
   test("exchanges nothing before it is accepted", async () => {
     const media = await advanceTo("outgoing");
-    expect(media.connect).not.toHaveBeenCalled();
+    expect(media.connectPeer).not.toHaveBeenCalled();
     expect(harness.server.watchSignal).not.toHaveBeenCalled();
   });
 
   test("connects once, as the caller, with the server's ICE configuration", async () => {
     const media = await advanceTo("connected");
     harness.emitCall("active");
-    expect(media.connect).toHaveBeenCalledExactlyOnceWith(
+    expect(media.connectPeer).toHaveBeenCalledExactlyOnceWith(
       expect.objectContaining({ isCaller: true, iceConfiguration: ICE_CONFIGURATION }),
     );
   });
 
   test("relays signals in both directions", async () => {
     const media = await advanceTo("connecting");
-    media.connect.mock.lastCall[0].onSignal("offer");
+    media.connectPeer.mock.lastCall[0].onSignal("offer");
     harness.signals.emitValue({ payload: "answer" });
     expect(harness.server.sendSignal).toHaveBeenCalledWith(REFERENCE, "self", "offer");
     expect(media.receiveSignal).toHaveBeenCalledWith("answer");
@@ -98,7 +98,7 @@ describe("an outgoing call", () => {
     await harness.resolveStep("permissions");
     harness.controller.closeCall();
     await harness.resolveStep("media");
-    expect(harness.openedMedia[0].close).toHaveBeenCalledOnce();
+    expect(harness.openedMedia[0].releaseMedia).toHaveBeenCalledOnce();
   });
 
   test("ends a call that the server creates after the hang-up", async () => {
@@ -113,7 +113,7 @@ describe("an outgoing call", () => {
     harness.receiveCall();
     await harness.resolveStep("join");
     harness.emitCall("active");
-    expect(media.connect).toHaveBeenCalledWith(expect.objectContaining({ isCaller: false }));
+    expect(media.connectPeer).toHaveBeenCalledWith(expect.objectContaining({ isCaller: false }));
   });
 });
 
@@ -184,7 +184,7 @@ describe("a connected call", () => {
   test("is released and ended on the server by a hang-up", async () => {
     const media = await advanceTo("connected");
     harness.controller.closeCall();
-    expect(media.close).toHaveBeenCalledOnce();
+    expect(media.releaseMedia).toHaveBeenCalledOnce();
     expect(harness.server.endCall).toHaveBeenCalledExactlyOnceWith(REFERENCE);
   });
 

@@ -68,7 +68,7 @@ test("closing a call releases its media, listeners and timers, in any order of e
     harness.controller.closeCall();
     for (const name of STEP_NAMES) await harness.resolveStep(name);
 
-    for (const media of harness.openedMedia) expect(media.close).toHaveBeenCalledOnce();
+    for (const media of harness.openedMedia) expect(media.releaseMedia).toHaveBeenCalledOnce();
     expect(harness.calls.observers.size + harness.signals.observers.size).toBe(0);
     expect(vi.getTimerCount()).toBe(0);
   }));

@@ -23,7 +23,7 @@ export function connectMedia(options: ConnectMediaOptions): () => void {
   const isCaller = call.callerProfileId === profileId;
   const otherProfileId = isCaller ? call.calleeProfileId : call.callerProfileId;
 
-  const connection = media.connect({
+  const connection = media.connectPeer({
     isCaller,
     iceConfiguration,
     onEvent,

@@ -25,8 +25,13 @@ async function openMedia(): Promise<CallMedia> {
   const { localStream } = localMedia;
   let peer: RTCPeerConnection | null = null;
 
-  function connect({ isCaller, iceConfiguration, onSignal, onEvent }: ConnectOptions): Connection {
-    // A negotiation step that is in flight can settle after `close` has cleared `peer`.
+  function connectPeer({
+    isCaller,
+    iceConfiguration,
+    onSignal,
+    onEvent,
+  }: ConnectOptions): Connection {
+    // A negotiation step that is in flight can settle after `releaseMedia` has cleared `peer`.
     function emitEvent(event: ConnectionEvent) {
       if (peer) onEvent(event);
     }
@@ -43,16 +48,16 @@ async function openMedia(): Promise<CallMedia> {
 
   return {
     ...localMedia,
-    connect,
+    connectPeer,
     async setCameraFacing(facing) {
       await localMedia.setCameraFacing(facing);
       const sender = peer?.getSenders().find(({ track }) => track?.kind === "video");
       await sender?.replaceTrack(localStream.getVideoTracks()[0] ?? null);
     },
-    close() {
+    releaseMedia() {
       peer?.close();
       peer = null;
-      localMedia.close();
+      localMedia.releaseMedia();
     },
   };
 }

@@ -29,7 +29,7 @@ test("a flip switches the camera of the existing track", async () => {
 
 test("closing releases the native stream and the audio session", async () => {
   const media = await openLocalMedia();
-  media.close();
+  media.releaseMedia();
   expect(media.localStream.release).toHaveBeenCalledOnce();
   expect(InCallManager.stop).toHaveBeenCalledOnce();
 });

@@ -18,7 +18,7 @@ export async function openLocalMedia(): Promise<LocalMedia> {
     async setCameraFacing(facing) {
       await localStream.getVideoTracks()[0]?.applyConstraints(getVideoConstraints(facing));
     },
-    close() {
+    releaseMedia() {
       // On a phone, `track.stop()` only disables a track. `release()` frees the device.
       toNativeStream(localStream).release();
       InCallManager.stop();

@@ -5,7 +5,7 @@ export async function openLocalMedia(): Promise<LocalMedia> {
   const localStream = await openStream();
   let isClosed = false;
 
-  function close() {
+  function releaseMedia() {
     isClosed = true;
     for (const track of localStream.getTracks()) track.stop();
   }
@@ -21,8 +21,8 @@ export async function openLocalMedia(): Promise<LocalMedia> {
       const cameraStream = await navigator.mediaDevices.getUserMedia({ video });
       for (const track of previousTracks) localStream.removeTrack(track);
       for (const track of cameraStream.getTracks()) localStream.addTrack(track);
-      if (isClosed) close();
+      if (isClosed) releaseMedia();
     },
-    close,
+    releaseMedia,
   };
 }

@@ -10,8 +10,8 @@ async function openSide(transport, isCaller) {
   const video = Object.assign(document.createElement("video"), { autoplay: true, muted: true });
   const side = { media, video: document.body.appendChild(video), eventTypes: [], signals: [] };
 
-  side.connect = (deliverSignal = () => {}, iceTransportPolicy = "all") => {
-    side.connection = media.connect({
+  side.connectPeer = (deliverSignal = () => {}, iceTransportPolicy = "all") => {
+    side.connection = media.connectPeer({
       isCaller,
       iceConfiguration: { iceServers: [], iceTransportPolicy },
       onSignal(payload) {
@@ -36,6 +36,6 @@ window.openSides = async (transportName) => {
 window.connectSides = (selectPayloads = (payloads) => payloads.slice(-1)) => {
   const deliverTo = (side) => (payloads) =>
     selectPayloads(payloads).forEach((payload) => side.connection.receiveSignal(payload));
-  window.caller.connect(deliverTo(window.callee));
-  window.callee.connect(deliverTo(window.caller));
+  window.caller.connectPeer(deliverTo(window.callee));
+  window.callee.connectPeer(deliverTo(window.caller));
 };
