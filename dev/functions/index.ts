@@ -3,6 +3,7 @@ import { createFunctions } from "../../functions/src/createFunctions";
 import { createDependencies } from "../../functions/src/dependencies";
 import { createStandIns } from "../server/standIns";
 import { getStatePaths } from "../server/statePaths";
+import { disableKeepAlive } from "./disableKeepAlive";
 import { runJobsOnTimer } from "./jobTimer";
 
 // Set by the launcher. It is absent while the Firebase CLI loads this file to list its functions.
@@ -13,6 +14,7 @@ function createAdapters() {
   return createStandIns(getStatePaths(stateDirectory));
 }
 
+disableKeepAlive();
 module.exports = createFunctions(createAdapters);
 
 if (stateDirectory) void runJobsOnTimer(createDependencies(getApp(), createAdapters()));
