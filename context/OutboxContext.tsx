@@ -35,7 +35,7 @@ export function OutboxProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     outbox.start();
     const removeResumeListener = addResumeListener(() => {
-      restartConnection(backend).then(() => outbox.flush(), showErrorToast);
+      restartConnection(backend).then(() => outbox.flushQueue(), showErrorToast);
     });
     return () => {
       removeResumeListener();

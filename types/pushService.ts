@@ -14,7 +14,7 @@ export interface PushService {
   requestPermission(): Promise<PushPermission>;
   /** Returns this device's push token. Requires the permission `granted`. */
   register(): Promise<string>;
-  /** Invalidates the token on the device. */
+  /** Dismisses delivered pushes and invalidates the token on the device. */
   unregister(): Promise<void>;
   /** Starts a listener and returns the function that stops it. */
   onReceive(listener: (push: ReceivedPush) => void): () => void;

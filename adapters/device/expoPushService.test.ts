@@ -12,7 +12,6 @@ vi.mock("expo-notifications", () => ({
   getPermissionsAsync: vi.fn(),
   requestPermissionsAsync: vi.fn(),
   setNotificationChannelAsync: vi.fn(),
-  unregisterForNotificationsAsync: vi.fn(),
 }));
 
 beforeEach(() => void vi.resetAllMocks());

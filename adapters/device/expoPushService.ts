@@ -36,7 +36,10 @@ export const expoPushService: PushService = {
     return String((await Notifications.getDevicePushTokenAsync()).data);
   },
 
-  unregister: Notifications.unregisterForNotificationsAsync,
+  async unregister() {
+    await Notifications.dismissAllNotificationsAsync();
+    await Notifications.unregisterForNotificationsAsync();
+  },
 
   onReceive(listener) {
     function handleResponse({ notification }: Notifications.NotificationResponse) {

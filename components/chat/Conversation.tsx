@@ -29,6 +29,7 @@ export default function Conversation({ match }: { match: MatchWithCard }) {
       <MessageList
         listRef={listRef}
         rows={rows}
+        isReadOnly={match.card === null}
         header={<ThreadHeader match={match} thread={thread} nowMs={nowMs} />}
         onOldestReached={() => !thread.hasOlderPageFailed && thread.loadOlderPage()}
       />

@@ -4,7 +4,8 @@ import { DELETED_USER_NAME } from "../../constants/reportLabels";
 import type { MatchWithCard } from "../../context/MatchesContext";
 import { useActiveProfile } from "../../context/SessionContext";
 import { getOtherProfileId } from "../../domain/documents/match";
-import { useCallableMutation } from "../../hooks/useCallable";
+import { useDiscardUnsentText } from "../../hooks/chat/useDiscardUnsentText";
+import { useUnmatch } from "../../hooks/useUnmatch";
 import Button from "../kit/Button";
 import ConfirmSheet from "../kit/ConfirmSheet";
 import ListRow from "../kit/ListRow";
@@ -22,12 +23,14 @@ export default function ConversationMenu({ match, onMatchEnded, onClose }: Conve
   const navigation = useNavigation();
   const profileId = getOtherProfileId(match, useActiveProfile().id);
   const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useCallableMutation("unmatch", {
-    meta: { isErrorShownInline: true },
-    onSuccess: onMatchEnded,
-  });
   const displayName = match.card?.displayName ?? DELETED_USER_NAME;
   const target = { profileId, displayName, matchId: match.id };
+  const discardUnsentText = useDiscardUnsentText(match.id);
+  const handleMatchEnded = () => {
+    discardUnsentText();
+    onMatchEnded();
+  };
+  const removal = useUnmatch("a deleted user", handleMatchEnded);
 
   function openReport() {
     onClose();
@@ -35,7 +38,7 @@ export default function ConversationMenu({ match, onMatchEnded, onClose }: Conve
   }
 
   if (match.card)
-    return <MatchMenu target={target} onMatchEnded={onMatchEnded} onClose={onClose} />;
+    return <MatchMenu target={target} onMatchEnded={handleMatchEnded} onClose={onClose} />;
   if (isConfirming) {
     return (
       <ConfirmSheet

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type RefObject } from "react";
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { colors, spacing } from "../../constants/theme";
 import type { ThreadRow } from "../../util/chat/threadRows";
 import IconButton from "../kit/IconButton";
@@ -11,6 +11,7 @@ interface MessageListProps {
   rows: ThreadRow[];
   /** Shown above the oldest row. */
   header: ReactElement;
+  isReadOnly: boolean;
   onOldestReached: () => void;
 }
 
@@ -18,11 +19,13 @@ interface MessageListProps {
 const FOLLOW_DISTANCE = 160;
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
 
-function renderRow({ item }: ListRenderItemInfo<ThreadRow>) {
-  return <MessageRow {...item} />;
-}
-
-export default function MessageList({ listRef, rows, header, onOldestReached }: MessageListProps) {
+export default function MessageList({
+  listRef,
+  rows,
+  header,
+  isReadOnly,
+  onOldestReached,
+}: MessageListProps) {
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   return (
     <View style={styles.container}>
@@ -34,7 +37,7 @@ export default function MessageList({ listRef, rows, header, onOldestReached }: 
         inverted
         data={rows}
         keyExtractor={({ clientId }) => clientId}
-        renderItem={renderRow}
+        renderItem={({ item }) => <MessageRow {...item} isReadOnly={isReadOnly} />}
         ListFooterComponent={header}
         ListFooterComponentStyle={rows.length === 0 && styles.emptyHeader}
         initialNumToRender={20}

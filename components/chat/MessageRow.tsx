@@ -8,6 +8,10 @@ import Bubble from "./Bubble";
 import CallEntry from "./CallEntry";
 import UnsentMessage from "./UnsentMessage";
 
+interface MessageRowProps extends ThreadRow {
+  isReadOnly: boolean;
+}
+
 function formatCaption({ status, sentAtMs, isGroupEnd, hasReceipt }: ThreadRow): string | null {
   if (status === "sending") return isGroupEnd ? "Sending…" : null;
   if (sentAtMs === null) return hasReceipt ? "Sent" : null;
@@ -15,14 +19,14 @@ function formatCaption({ status, sentAtMs, isGroupEnd, hasReceipt }: ThreadRow):
   return isGroupEnd ? formatTime(sentAtMs) : null;
 }
 
-function MessageContent(row: ThreadRow) {
+function MessageContent(row: MessageRowProps) {
   if (row.call) return <CallEntry call={row.call} isCaller={row.isOwn} />;
   if (row.status === "failed" || row.status === "refused") return <UnsentMessage {...row} />;
   const variant = row.isOwn ? "outgoing" : "incoming";
   return <Bubble body={row.body} variant={variant} isGroupStart={row.isGroupStart} />;
 }
 
-function MessageRow(row: ThreadRow) {
+function MessageRow(row: MessageRowProps) {
   const caption = formatCaption(row);
   return (
     <View style={[styles.row, row.isGroupStart && styles.groupStart]}>

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { ERROR_MESSAGES } from "../../constants/errorMessages";
 import { spacing } from "../../constants/theme";
 import { useOutbox } from "../../context/OutboxContext";
 import type { ThreadRow } from "../../util/chat/threadRows";
@@ -9,14 +10,23 @@ import Icon from "../kit/Icon";
 import Touchable from "../kit/Touchable";
 import Bubble from "./Bubble";
 
+interface UnsentMessageProps extends ThreadRow {
+  isReadOnly: boolean;
+}
+
 /** A tap sends the message again, and a long press offers to delete it. */
-export default function UnsentMessage({ clientId, body, isGroupStart }: ThreadRow) {
+export default function UnsentMessage({
+  clientId,
+  body,
+  isGroupStart,
+  isReadOnly,
+}: UnsentMessageProps) {
   const outbox = useOutbox();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   return (
     <>
       <Touchable
-        onPress={() => outbox.retry(clientId)}
+        onPress={() => (isReadOnly ? setIsDeleteOpen(true) : outbox.retryMessage(clientId))}
         onLongPress={() => setIsDeleteOpen(true)}
         accessibilityActions={[{ name: "delete", label: "Delete" }]}
         onAccessibilityAction={() => setIsDeleteOpen(true)}
@@ -25,7 +35,7 @@ export default function UnsentMessage({ clientId, body, isGroupStart }: ThreadRo
         <View style={styles.status}>
           <Icon name="alert-circle" size={16} color="danger" />
           <AppText variant="help" color="danger" style={styles.label}>
-            Not sent – tap to retry
+            {isReadOnly ? ERROR_MESSAGES.match_unavailable : "Not sent – tap to retry"}
           </AppText>
         </View>
       </Touchable>
@@ -35,7 +45,7 @@ export default function UnsentMessage({ clientId, body, isGroupStart }: ThreadRo
           description="We'll stop trying to send it."
           confirmLabel="Delete"
           isDestructive
-          onConfirm={() => outbox.remove((entry) => entry.clientId === clientId)}
+          onConfirm={() => outbox.removeEntries((entry) => entry.clientId === clientId)}
           onClose={() => setIsDeleteOpen(false)}
         />
       )}

@@ -26,7 +26,12 @@ export function useConversation(match: MatchDocument) {
   }, [messages, entries, match.id, profileId, nowMs]);
 
   function sendText(body: string) {
-    outbox.enqueue({ clientId: randomUUID(), matchId: match.id, senderProfileId: profileId, body });
+    outbox.enqueueMessage({
+      clientId: randomUUID(),
+      matchId: match.id,
+      senderProfileId: profileId,
+      body,
+    });
   }
 
   return { thread, rows, nowMs, sendText };

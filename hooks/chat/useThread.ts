@@ -13,7 +13,7 @@ function getQueryKey(matchId: string) {
   return ["thread", matchId];
 }
 
-/** Merges each latest page into the query cache, and hands delivered messages over from the outbox. */
+/** Merges each latest page into the query cache and removes its messages from the outbox. */
 function useLatestPage(matchId: string) {
   const { backend } = useServices();
   const queryClient = useQueryClient();
@@ -25,10 +25,10 @@ function useLatestPage(matchId: string) {
         const previous = queryClient.getQueryData<Thread>(getQueryKey(matchId));
         queryClient.setQueryData(getQueryKey(matchId), mergeLatestPage(previous, page));
         const deliveredIds = new Set(page.messages.map(({ clientId }) => clientId));
-        outbox.remove(({ clientId }) => deliveredIds.has(clientId));
+        outbox.removeEntries(({ clientId }) => deliveredIds.has(clientId));
         // A message in the gap appears in no later page.
         if (hasGap(previous, page)) {
-          outbox.remove((entry) => entry.matchId === matchId && entry.status === "sent");
+          outbox.removeEntries((entry) => entry.matchId === matchId && entry.status === "sent");
         }
         onValue(page);
       }

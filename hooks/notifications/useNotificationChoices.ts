@@ -29,9 +29,10 @@ export function useNotificationChoices() {
   });
 
   const storedChoices = stored.data === null ? DEFAULT_NOTIFICATION_CHOICES : stored.data;
-  const isEditAhead = save.isPending || (save.isSuccess && save.variables.baseline === stored.data);
+  const hasOptimisticValue =
+    save.isPending || (save.isSuccess && save.variables.baseline === stored.data);
   return {
-    choices: isEditAhead ? save.variables.choices : storedChoices,
+    choices: hasOptimisticValue ? save.variables.choices : storedChoices,
     error: stored.error,
     refetch: stored.refetch,
     saveChoices: (choices: NotificationChoices) => save.mutate({ choices, baseline: stored.data }),

@@ -1,6 +1,7 @@
 import { createMatchedPair, readBodies } from "../support/messages";
 import {
   expectBubbles,
+  getMessageInput,
   getTab,
   getThread,
   NOT_SENT_TEXT,
@@ -117,4 +118,25 @@ test("another account on the same phone neither sees nor sends queued messages",
 
   await expectBubbles(page, ["Sent by Theo"]);
   await expect.poll(() => readBodies(server, matchId)).toEqual(["Sent by Theo"]);
+});
+
+test("a message queued for a deleted account offers no retry and is removed with the thread", async ({
+  server,
+  openAs,
+}) => {
+  const { maya, theo } = await createMatchedPair(server);
+  const page = await openAs(maya);
+  await openChat(page, "Theo");
+  await page.route(COMMIT_URL, (route) => route.abort());
+  await sendText(page, "Unsent message");
+  await getMessageInput(page).fill("Unsent draft");
+
+  await server.callAs(theo, "deleteAccount", { isConfirmed: true });
+  await expect(getThread(page).getByText(UNAVAILABLE_TEXT)).toBeVisible();
+  await page.getByRole("button", { name: "More options" }).click();
+  await page.getByRole("button", { name: "Remove conversation" }).click();
+  await page.getByRole("button", { name: "Remove", exact: true }).click();
+
+  await expect(page.getByText("No matches yet")).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Unsent");
 });

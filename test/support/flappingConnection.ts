@@ -1,7 +1,7 @@
 import { DaylitError } from "../../domain/errors";
 import { isPending, Outbox } from "../../util/chat/Outbox";
 
-/** Repeats for the whole run, so that every message meets at least one fault. */
+/** Repeats for the whole run, so that each message has at least one failed attempt. */
 const FAULTS = ["offline", "none", "lostReply", "offline", "none", "lateRequest", "none"];
 
 /** Sends `messages` through a real `Outbox`, and returns the number of attempts that it made. */
@@ -24,12 +24,12 @@ export async function sendOverFlappingConnection(sendMessage, messages) {
     writeEntries: async () => undefined,
   });
   outbox.start();
-  messages.forEach((message) => outbox.enqueue(message));
+  messages.forEach((message) => outbox.enqueueMessage(message));
   await new Promise((resolve) =>
     outbox.subscribe(() => {
       const head = outbox.getEntries().find(isPending);
       if (!head) resolve();
-      else if (head.status === "failed") setImmediate(() => outbox.retry(head.clientId));
+      else if (head.status === "failed") setImmediate(() => outbox.retryMessage(head.clientId));
     }),
   );
   outbox.stop();

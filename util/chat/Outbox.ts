@@ -8,9 +8,9 @@ const MIN_RETRY_DELAY_MS = SECOND_MS;
 export const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 /**
- * - `sending`: in flight, or next in line.
- * - `failed`: an attempt got no answer. It is retried automatically.
- * - `refused`: the server denied it. Only `retry` sends it again.
+ * - `sending`: in flight, or queued behind the request in flight.
+ * - `failed`: an attempt got no response. It is retried automatically.
+ * - `refused`: the server denied it. Only `retryMessage` sends it again.
  * - `sent`: acknowledged. It stays in memory until the thread shows it.
  */
 export type OutboxStatus = "sending" | "failed" | "refused" | "sent";
@@ -32,8 +32,8 @@ export function isPending({ status }: OutboxEntry): boolean {
 }
 
 /**
- * One account's persistent queue of messages. It sends one at a time and never passes a message
- * whose outcome is unknown, so a request that lands late cannot change the order.
+ * One account's persistent queue of messages. It sends one at a time and never skips a message
+ * whose outcome is unknown, so a delayed request cannot change the order.
  */
 export class Outbox {
   private entries: OutboxEntry[] = [];
@@ -63,7 +63,7 @@ export class Outbox {
       const restored = storedEntries.filter(({ clientId }) => !knownIds.has(clientId));
       if (restored.length > 0) this.setEntries([...restored, ...this.entries]);
     });
-    void this.flush();
+    void this.flushQueue();
   }
 
   /** Ends all sending and storing, so that nothing is written after a sign-out. */
@@ -72,38 +72,38 @@ export class Outbox {
     clearTimeout(this.retryTimer);
   }
 
-  enqueue(message: OutgoingMessage): void {
+  enqueueMessage(message: OutgoingMessage): void {
     this.setEntries([...this.entries, { ...message, status: "sending" }]);
-    void this.flush();
+    void this.flushQueue();
   }
 
-  retry(clientId: string): void {
+  retryMessage(clientId: string): void {
     this.setStatus("sending", (entry) => entry.clientId === clientId && entry.status !== "sent");
-    void this.flush();
+    void this.flushQueue();
   }
 
-  remove(predicate: (entry: OutboxEntry) => boolean): void {
+  removeEntries(predicate: (entry: OutboxEntry) => boolean): void {
     if (this.entries.some(predicate)) {
       this.setEntries(this.entries.filter((entry) => !predicate(entry)));
     }
   }
 
-  /** Sends the pending entries in order, until one gets no answer. Never rejects. */
-  async flush(): Promise<void> {
+  /** Sends the pending entries in order, until one gets no response. Never rejects. */
+  async flushQueue(): Promise<void> {
     if (this.isFlushing) return;
     this.isFlushing = true;
     clearTimeout(this.retryTimer);
 
-    let hasAnswer = true;
-    while (hasAnswer) {
+    let hasResponse = true;
+    while (hasResponse) {
       await this.waitForStorage();
       const entry = this.entries.find(isPending);
       if (!entry || !this.isRunning) break;
-      hasAnswer = await this.sendEntry(entry);
+      hasResponse = await this.sendEntry(entry);
     }
 
     this.isFlushing = false;
-    if (!hasAnswer && this.isRunning) this.scheduleRetry();
+    if (!hasResponse && this.isRunning) this.scheduleRetry();
   }
 
   /** Returns true if the server accepted or refused `entry`. */
@@ -124,7 +124,7 @@ export class Outbox {
   }
 
   private scheduleRetry(): void {
-    this.retryTimer = setTimeout(() => void this.flush(), this.retryDelayMs);
+    this.retryTimer = setTimeout(() => void this.flushQueue(), this.retryDelayMs);
     this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
   }
 

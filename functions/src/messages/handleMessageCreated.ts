@@ -10,7 +10,7 @@ export async function handleMessageCreated(
   { matchId, clientId, senderProfileId, call }: MessageDocument,
 ): Promise<void> {
   const match = await refreshThreadSummary(dependencies, matchId);
-  // A call had its push when it rang.
+  // The push for a call is sent when the call starts.
   if (match?.state !== "active" || call) return;
 
   const recipientProfileId = getOtherProfileId(match, senderProfileId);
