@@ -12,7 +12,7 @@ interface PasskeyOfferProps {
 export default function PasskeyOffer({ onDone }: PasskeyOfferProps) {
   const isSupported = arePasskeysSupported();
   const { data: passkeys } = useCallableQuery("listPasskeys", {}, { enabled: isSupported });
-  const addition = useAddPasskey();
+  const addPasskeyMutation = useAddPasskey();
   const isDone = !isSupported || (passkeys !== undefined && passkeys.length > 0);
 
   useEffect(() => {
@@ -26,9 +26,9 @@ export default function PasskeyOffer({ onDone }: PasskeyOfferProps) {
       description="A passkey signs you in with your face, fingerprint or screen lock. It's saved under the name Daylit in your password manager."
       confirmLabel="Add a passkey"
       cancelLabel="Not now"
-      isLoading={addition.isPending}
-      error={addition.error}
-      onConfirm={addition.mutate}
+      isLoading={addPasskeyMutation.isPending}
+      error={addPasskeyMutation.error}
+      onConfirm={addPasskeyMutation.mutate}
       onClose={onDone}
     />
   );

@@ -10,7 +10,7 @@ interface RemovePasskeySheetProps {
 
 export default function RemovePasskeySheet({ passkeyId, onClose }: RemovePasskeySheetProps) {
   const queryClient = useQueryClient();
-  const removal = useCallableMutation("removePasskey", {
+  const removePasskeyMutation = useCallableMutation("removePasskey", {
     meta: { isErrorShownInline: true },
     onSuccess: async () => {
       await queryClient.invalidateQueries({ queryKey: ["listPasskeys"] });
@@ -25,9 +25,9 @@ export default function RemovePasskeySheet({ passkeyId, onClose }: RemovePasskey
       description="It will no longer sign you in. You can delete it from your password manager too. E-mailed codes keep working."
       confirmLabel="Remove passkey"
       isDestructive
-      isLoading={removal.isPending}
-      error={removal.error}
-      onConfirm={() => removal.mutate({ passkeyId })}
+      isLoading={removePasskeyMutation.isPending}
+      error={removePasskeyMutation.error}
+      onConfirm={() => removePasskeyMutation.mutate({ passkeyId })}
       onClose={onClose}
     />
   );

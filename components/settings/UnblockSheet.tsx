@@ -12,7 +12,7 @@ interface UnblockSheetProps {
 export default function UnblockSheet({ profile, onClose }: UnblockSheetProps) {
   const { profileId, displayName } = profile;
   const queryClient = useQueryClient();
-  const unblocking = useCallableMutation("unblock", {
+  const unblockMutation = useCallableMutation("unblock", {
     meta: { isErrorShownInline: true },
     onSuccess: async () => {
       await queryClient.invalidateQueries({ queryKey: ["listBlocks"] });
@@ -26,9 +26,9 @@ export default function UnblockSheet({ profile, onClose }: UnblockSheetProps) {
       title={`Unblock ${displayName}?`}
       description="They won't be told, and no match or Nudge comes back. If you never matched, you may see each other in Discover."
       confirmLabel="Unblock"
-      isLoading={unblocking.isPending}
-      error={unblocking.error}
-      onConfirm={() => unblocking.mutate({ profileId })}
+      isLoading={unblockMutation.isPending}
+      error={unblockMutation.error}
+      onConfirm={() => unblockMutation.mutate({ profileId })}
       onClose={onClose}
     />
   );

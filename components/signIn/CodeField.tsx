@@ -43,7 +43,8 @@ export default function CodeField({ value, error, onChange }: CodeFieldProps) {
           autoFocus
           autoComplete="one-time-code"
           inputMode="numeric"
-          caretHidden
+          // `caretHidden` would disable long-press paste on Android.
+          cursorColor="transparent"
           style={styles.input}
         />
       </View>

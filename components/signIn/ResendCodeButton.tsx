@@ -15,7 +15,7 @@ const COOLDOWN_SECONDS = 30;
 export default function ResendCodeButton({ email, onSent }: ResendCodeButtonProps) {
   const nowMs = useCurrentTime(SECOND_MS);
   const [sentAtMs, setSentAtMs] = useState(nowMs);
-  const sending = useCallableMutation("sendSignInCode", {
+  const sendCodeMutation = useCallableMutation("sendSignInCode", {
     onSuccess: () => {
       setSentAtMs(nowMs);
       showToast("We've sent a new code.");
@@ -30,8 +30,8 @@ export default function ResendCodeButton({ email, onSent }: ResendCodeButtonProp
       variant="text"
       label={isCoolingDown ? `Send a new code in ${remainingSeconds} s` : "Send a new code"}
       isDisabled={isCoolingDown}
-      isLoading={sending.isPending}
-      onPress={() => sending.mutate({ email })}
+      isLoading={sendCodeMutation.isPending}
+      onPress={() => sendCodeMutation.mutate({ email })}
     />
   );
 }

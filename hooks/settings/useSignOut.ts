@@ -6,20 +6,21 @@ import { useRemovePushToken } from "../notifications/usePushToken";
 /** Removes the push token, then ends the session. After a failed removal, `signOut` skips it. */
 export function useSignOut() {
   const { backend } = useServices();
-  const sessionEnd = useMutation({
+  const endSessionMutation = useMutation({
     meta: { isErrorShownInline: true },
     mutationFn: () => endAuthSession(backend),
   });
-  const tokenRemoval = useMutation({
+  const removeTokenMutation = useMutation({
     meta: { isErrorShownInline: true },
     mutationFn: useRemovePushToken(),
-    onSuccess: () => sessionEnd.mutate(),
+    onSuccess: () => endSessionMutation.mutate(),
   });
 
   return {
-    error: sessionEnd.error,
-    hasTokenRemovalFailed: tokenRemoval.isError,
-    isSigningOut: tokenRemoval.isPending || sessionEnd.isPending,
-    signOut: () => (tokenRemoval.isError ? sessionEnd.mutate() : tokenRemoval.mutate()),
+    error: endSessionMutation.error,
+    hasTokenRemovalFailed: removeTokenMutation.isError,
+    isSigningOut: removeTokenMutation.isPending || endSessionMutation.isPending,
+    signOut: () =>
+      removeTokenMutation.isError ? endSessionMutation.mutate() : removeTokenMutation.mutate(),
   };
 }

@@ -17,7 +17,7 @@ export function useAgeTermsForm(ticket: string) {
     resolver: zodResolver(ageAndTermsSchema),
     defaultValues: { birthDate: "", hasAcceptedTerms: false },
   });
-  const creation = useCallableMutation("createAccount", {
+  const createAccountMutation = useCallableMutation("createAccount", {
     meta: { isErrorShownInline: true },
     onSuccess: (result) => startAuthSession(backend, result),
     onError: (error) => {
@@ -26,13 +26,17 @@ export function useAgeTermsForm(ticket: string) {
   });
 
   const submitForm = handleSubmit((values) =>
-    creation.mutate({ ...values, ticket, timeZone: getCalendars()[0].timeZone ?? "UTC" }),
+    createAccountMutation.mutate({
+      ...values,
+      ticket,
+      timeZone: getCalendars()[0].timeZone ?? "UTC",
+    }),
   );
 
   return {
     control,
-    error: isUnderageError(creation.error) ? null : creation.error,
-    isSubmitting: creation.isPending,
+    error: isUnderageError(createAccountMutation.error) ? null : createAccountMutation.error,
+    isSubmitting: createAccountMutation.isPending,
     submitForm: () => void submitForm(),
   };
 }

@@ -10,7 +10,7 @@ export function useCodeEntry(email: string, onTicket: (ticket: string) => void) 
   const { backend } = useServices();
   const [code, setCode] = useState("");
 
-  const verification = useCallableMutation("verifySignInCode", {
+  const verifyCodeMutation = useCallableMutation("verifySignInCode", {
     meta: { isErrorShownInline: true },
     onSuccess: (result) =>
       result.status === "signedIn" ? startAuthSession(backend, result) : onTicket(result.ticket),
@@ -20,24 +20,25 @@ export function useCodeEntry(email: string, onTicket: (ticket: string) => void) 
   });
 
   function changeCode(nextCode: string) {
-    if (verification.isPending || nextCode === code) return;
+    if (verifyCodeMutation.isPending || nextCode === code) return;
     setCode(nextCode);
-    if (nextCode.length === SIGN_IN_CODE_LENGTH) verification.mutate({ email, code: nextCode });
-    else verification.reset();
+    if (nextCode.length === SIGN_IN_CODE_LENGTH)
+      verifyCodeMutation.mutate({ email, code: nextCode });
+    else verifyCodeMutation.reset();
   }
 
   function clearCode() {
     setCode("");
-    verification.reset();
+    verifyCodeMutation.reset();
   }
 
   return {
     code,
-    error: verification.error,
+    error: verifyCodeMutation.error,
     isComplete: code.length === SIGN_IN_CODE_LENGTH,
-    isVerifying: verification.isPending,
+    isVerifying: verifyCodeMutation.isPending,
     changeCode,
     clearCode,
-    verifyCode: () => verification.mutate({ email, code }),
+    verifyCode: () => verifyCodeMutation.mutate({ email, code }),
   };
 }

@@ -13,7 +13,7 @@ export function useEmailForm(onCodeSent: (email: string) => void) {
     defaultValues: { email: "" },
   });
   const { field, fieldState } = useController({ control, name: "email" });
-  const sending = useCallableMutation("sendSignInCode", {
+  const sendCodeMutation = useCallableMutation("sendSignInCode", {
     meta: { isErrorShownInline: true },
     onSuccess: (_result, { email }) => onCodeSent(email),
     onError: (error, { email }) => {
@@ -29,13 +29,14 @@ export function useEmailForm(onCodeSent: (email: string) => void) {
 
   function submitForm() {
     // The keyboard's return key stays enabled while the button is loading.
-    if (!sending.isPending) void handleSubmit((values) => sending.mutate(values))();
+    if (!sendCodeMutation.isPending)
+      void handleSubmit((values) => sendCodeMutation.mutate(values))();
   }
 
   return {
     email: field.value,
     errorMessage: fieldState.error?.message,
-    isSending: sending.isPending,
+    isSending: sendCodeMutation.isPending,
     changeEmail: field.onChange,
     submitForm,
   };

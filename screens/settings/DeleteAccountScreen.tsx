@@ -10,7 +10,7 @@ import { showToast } from "../../util/toasts";
 export default function DeleteAccountScreen() {
   const [isConfirming, setIsConfirming] = useState(false);
   // The session signs out by itself when it sees the account's new status.
-  const deletion = useCallableMutation("deleteAccount", {
+  const deleteAccountMutation = useCallableMutation("deleteAccount", {
     meta: { isErrorShownInline: true },
     onSuccess: () => showToast("Your account has been deleted."),
   });
@@ -52,9 +52,9 @@ export default function DeleteAccountScreen() {
           confirmLabel="Delete for good"
           cancelLabel="Keep my account"
           isDestructive
-          isLoading={deletion.isPending}
-          error={deletion.error}
-          onConfirm={() => deletion.mutate({ isConfirmed: true })}
+          isLoading={deleteAccountMutation.isPending}
+          error={deleteAccountMutation.error}
+          onConfirm={() => deleteAccountMutation.mutate({ isConfirmed: true })}
           onClose={() => setIsConfirming(false)}
         />
       )}

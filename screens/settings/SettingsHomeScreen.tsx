@@ -27,7 +27,7 @@ function RouteRow({ route, ...rowProps }: RouteRowProps) {
 
 export default function SettingsHomeScreen() {
   const { user } = useAccount();
-  const [isSigningOut, setIsSigningOut] = useState(false);
+  const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
 
   return (
     <Screen title="Settings">
@@ -51,7 +51,7 @@ export default function SettingsHomeScreen() {
           icon="log-out-outline"
           label="Sign out"
           accessory={null}
-          onPress={() => setIsSigningOut(true)}
+          onPress={() => setIsSignOutSheetOpen(true)}
         />
         <RouteRow icon="trash-outline" label="Delete account" isDestructive route="DeleteAccount" />
       </Section>
@@ -59,7 +59,7 @@ export default function SettingsHomeScreen() {
         <RouteRow icon="people-outline" label="Community rules" route="CommunityRules" />
         <RouteRow icon="lock-closed-outline" label="Privacy notice" route="PrivacyNotice" />
       </Section>
-      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
+      {isSignOutSheetOpen && <SignOutSheet onClose={() => setIsSignOutSheetOpen(false)} />}
     </Screen>
   );
 }
