@@ -2,6 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { randomUUID } from "expo-crypto";
 import { createContext, use, useEffect, useState, type PropsWithChildren } from "react";
 import { uploadPhoto } from "../networking/photos";
+import { clearPhotoCache, deleteCachedPhoto } from "../util/photos/clearPhotoCache";
 import { createPreview } from "../util/photos/createPreview";
 import { recoverPickedPhotos } from "../util/photos/photoPicker";
 import { createUploadQueue, type UploadQueue } from "../util/photos/uploadQueue";
@@ -13,7 +14,8 @@ const PhotoUploadsContext = createContext<UploadQueue | null>(null);
 
 async function resumeInterruptedPick(queue: UploadQueue): Promise<void> {
   const pick = await recoverPickedPhotos();
-  if (pick === null) return;
+  // With nothing to resume, any cached file is left over from an earlier launch.
+  if (pick === null) return clearPhotoCache();
   queue.addUploads(pick.profileId, pick.files);
   showToast("We're adding your photo to your profile.", "info");
 }
@@ -26,6 +28,7 @@ export function PhotoUploadsProvider({ children }: PropsWithChildren) {
     createUploadQueue({
       createId: randomUUID,
       createPreview,
+      releaseFile: (file) => deleteCachedPhoto(file.uri),
       sendUpload: (upload, options) => uploadPhoto(backend, upload, options),
       onUnobservedError: () =>
         showToast("A photo wasn't added. Edit your profile to see why.", "error"),

@@ -1,14 +1,12 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { getErrorMessage } from "../../constants/errorMessages";
 import { REJECT_REASON_LABELS } from "../../constants/photoTexts";
 import { spacing } from "../../constants/theme";
 import { MODERATOR_REJECT_REASONS, type ModeratorRejectReason } from "../../domain/photos";
 import { usePhotoDecision } from "../../hooks/photos/usePhotoDecision";
-import Button from "../kit/Button";
+import ConfirmSheet from "../kit/ConfirmSheet";
 import Notice from "../kit/Notice";
 import RadioRow from "../kit/RadioRow";
-import Sheet from "../kit/Sheet";
 
 const TEXTS = {
   rejectPhoto: { title: "Why reject this photo?", confirmLabel: "Reject photo" },
@@ -30,13 +28,22 @@ export default function RejectPhotoSheet({
   onClose,
 }: RejectPhotoSheetProps) {
   const [reason, setReason] = useState<ModeratorRejectReason | null>(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const { mutate, isPending, error } = usePhotoDecision(action, onResolved);
-  const { title, confirmLabel } = TEXTS[action];
+
+  function submitRejection() {
+    setIsSubmitted(true);
+    if (reason !== null) mutate({ photoId, reason });
+  }
 
   return (
-    <Sheet
-      title={title}
+    <ConfirmSheet
+      {...TEXTS[action]}
       description="The member is told the reason and what to try."
+      isDestructive
+      isLoading={isPending}
+      error={error}
+      onConfirm={submitRejection}
       onClose={onClose}
     >
       <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
@@ -49,16 +56,8 @@ export default function RejectPhotoSheet({
           />
         ))}
       </View>
-      {error && <Notice tone="danger">{getErrorMessage(error)}</Notice>}
-      <Button
-        label={confirmLabel}
-        variant="danger"
-        isDisabled={reason === null}
-        isLoading={isPending}
-        onPress={() => reason && mutate({ photoId, reason })}
-      />
-      <Button label="Cancel" variant="text" onPress={onClose} />
-    </Sheet>
+      {isSubmitted && reason === null && <Notice tone="danger">Choose a reason first.</Notice>}
+    </ConfirmSheet>
   );
 }
 

@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { usePhotoPicker } from "../../hooks/photos/usePhotoPicker";
 import { openSystemSettings } from "../../util/openSystemSettings";
 import Button from "../kit/Button";
@@ -28,6 +29,7 @@ export default function AddPhotoSheet({ maxCount, onClose }: AddPhotoSheetProps)
       <ListRow
         icon="camera-outline"
         label="Take a photo"
+        description={Platform.select({ ios: "A person checks these, so they take longer." })}
         disabled={isPicking}
         onPress={() => openPicker("camera")}
       />

@@ -36,6 +36,7 @@ jest.mock("expo-image-picker", () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
+jest.mock("../../util/photos/clearPhotoCache");
 jest.mock("../../util/photos/createPreview", () => ({ createPreview: async () => null }));
 
 const PICKER_RESULT = { canceled: false, assets: [{ uri: "file:///photo.heic" }] };

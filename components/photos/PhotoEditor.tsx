@@ -25,7 +25,7 @@ export default function PhotoEditor() {
   const photoTiles = photos.map(({ id: photoId, url, status }, index) => (
     <PhotoTile
       key={photoId}
-      number={index + 1}
+      photoNumber={index + 1}
       url={url}
       tag={PHOTO_STATUS_TAGS[status]}
       isFaded={status === "rejected"}
@@ -36,7 +36,7 @@ export default function PhotoEditor() {
   const uploadTiles = editor.unfinishedUploads.map((upload, index) => (
     <UploadTile
       key={upload.uploadId}
-      number={photos.length + index + 1}
+      photoNumber={photos.length + index + 1}
       upload={upload}
       onRetry={editor.retryFailedUploads}
       onRemove={() => editor.cancelUpload(upload.uploadId)}

@@ -9,7 +9,7 @@ import Touchable from "../kit/Touchable";
 
 interface PhotoTileProps extends PropsWithChildren {
   /** The 1-based position that labels and notices refer to. */
-  number: number;
+  photoNumber: number;
   url: string | null;
   tag: Pick<ComponentProps<typeof Tag>, "label" | "icon" | "color">;
   isFaded: boolean;
@@ -18,7 +18,7 @@ interface PhotoTileProps extends PropsWithChildren {
 }
 
 export default function PhotoTile({
-  number,
+  photoNumber,
   url,
   tag,
   isFaded,
@@ -29,7 +29,7 @@ export default function PhotoTile({
   return (
     <View style={styles.tile}>
       <Touchable
-        aria-label={`Photo ${number}, ${tag.label}`}
+        aria-label={`Photo ${photoNumber}, ${tag.label}`}
         aria-live="polite"
         disabled={!onPress}
         onPress={onPress}
@@ -43,7 +43,11 @@ export default function PhotoTile({
         <Tag {...tag} background="page" isCompact style={styles.tag} />
       </Touchable>
       {children}
-      <Touchable aria-label={`Remove photo ${number}`} onPress={onRemove} style={styles.remove}>
+      <Touchable
+        aria-label={`Remove photo ${photoNumber}`}
+        onPress={onRemove}
+        style={styles.remove}
+      >
         <IconCircle icon="close" size={28} color="text" background="page" />
       </Touchable>
     </View>

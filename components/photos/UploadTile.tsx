@@ -4,7 +4,7 @@ import type { PhotoUpload, UploadState } from "../../types/photoUpload";
 import PhotoTile from "./PhotoTile";
 
 interface UploadTileProps {
-  number: number;
+  photoNumber: number;
   upload: PhotoUpload;
   onRetry: () => void;
   onRemove: () => void;
@@ -18,8 +18,8 @@ function getPercentage(state: UploadState): number {
   return state.type === "sent" ? 100 : 0;
 }
 
-export default function UploadTile({ number, upload, onRetry, onRemove }: UploadTileProps) {
-  const tileProps = { number, url: upload.previewUri, isFaded: true, onRemove };
+export default function UploadTile({ photoNumber, upload, onRetry, onRemove }: UploadTileProps) {
+  const tileProps = { photoNumber, url: upload.previewUri, isFaded: true, onRemove };
   if (upload.state.type === "failed") {
     return <PhotoTile {...tileProps} tag={RETRY_TAG} onPress={onRetry} />;
   }
@@ -30,7 +30,7 @@ export default function UploadTile({ number, upload, onRetry, onRemove }: Upload
       <View
         role="progressbar"
         accessible
-        aria-label={`Sending photo ${number}`}
+        aria-label={`Sending photo ${photoNumber}`}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percentage}

@@ -2,6 +2,7 @@ import { useSyncExternalStore } from "react";
 import { useUploadQueue } from "../../context/PhotoUploadsContext";
 import { useActiveProfile } from "../../context/SessionContext";
 import { MAX_PHOTOS_PER_PROFILE } from "../../domain/limits";
+import { isUploadUnfinished } from "../../util/photos/uploadQueue";
 import { useOwnPhotos } from "./useOwnPhotos";
 
 /** Combines the active profile's live photo summaries with its uploads and their image URLs. */
@@ -19,7 +20,7 @@ export function usePhotoEditor() {
     return { ...photo, url: upload?.previewUri ?? copy?.cardUrl ?? null };
   });
   const unfinishedUploads = uploads
-    .filter(({ state }) => state.type !== "confirmed" && state.type !== "refused")
+    .filter(isUploadUnfinished)
     // The queue confirms an upload one render after its photo arrives.
     .filter(({ uploadId }) => !photos.some((photo) => photo.uploadId === uploadId));
 

@@ -18,11 +18,11 @@ export function usePhotoQueueCount(): number | undefined {
 /** Steps through the review queue, oldest first. `query.data` is the rest of the current page. */
 export function usePhotoQueue() {
   const queryClient = useQueryClient();
-  const [after, setAfter] = useState<PhotoQueueCursor | null>(null);
+  const [cursor, setCursor] = useState<PhotoQueueCursor | null>(null);
   const [visitedIds, setVisitedIds] = useState<string[]>([]);
   const query = useCallableQuery(
     "getPhotoQueue",
-    { after },
+    { after: cursor },
     {
       select: (page) => page.filter(({ id }) => !visitedIds.includes(id)),
       refetchInterval: ({ state }) => (state.data?.length ? MEDIA_REFRESH_MS : POLL_INTERVAL_MS),
@@ -34,14 +34,14 @@ export function usePhotoQueue() {
   /** Moves past the current photo, whether it was decided or skipped. */
   function advanceQueue({ id, createdAtMs }: QueuedPhoto) {
     setVisitedIds((ids) => [...ids, id]);
-    if (query.data?.at(-1)?.id === id) setAfter({ id, createdAtMs });
+    if (query.data?.at(-1)?.id === id) setCursor({ id, createdAtMs });
     void queryClient.invalidateQueries({ queryKey: ["countPhotoQueue"] });
   }
 
   function restartQueue() {
     setVisitedIds([]);
-    setAfter(null);
-    if (after === null) void queryClient.resetQueries({ queryKey: ["getPhotoQueue"] });
+    setCursor(null);
+    if (cursor === null) void queryClient.resetQueries({ queryKey: ["getPhotoQueue"] });
   }
 
   return { query, advanceQueue, restartQueue };

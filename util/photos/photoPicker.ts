@@ -6,7 +6,10 @@ export type PhotoSource = "library" | "camera";
 
 const PROFILE_ID_KEY = "pickerProfileId";
 
-/** With any other values the picker re-encodes the file, which removes the camera's evidence. */
+/**
+ * With any other values the picker re-encodes the file, which removes the camera's metadata. The
+ * iOS in-app camera re-encodes regardless, so its photos always go to review.
+ */
 const ORIGINAL_FILE_OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: ["images"],
   quality: 1,

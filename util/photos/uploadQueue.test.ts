@@ -13,7 +13,9 @@ function startUploads(...uris) {
   const requests = [];
   let idCount = 0;
   const onUnobservedError = vi.fn();
+  const releasedUris = [];
   const queue = createUploadQueue({
+    releaseFile: ({ uri }) => releasedUris.push(uri),
     onUnobservedError,
     createId: () => `id-${idCount++}`,
     createPreview: async ({ uri }) => `preview-${uri}`,
@@ -28,7 +30,7 @@ function startUploads(...uris) {
     uris.map((uri) => ({ uri })),
   );
   const getStates = () => queue.getUploads().map(({ state }) => state.type);
-  return { queue, requests, getStates, onUnobservedError };
+  return { queue, requests, getStates, onUnobservedError, releasedUris };
 }
 
 test("sends files one at a time in the order they were picked", async () => {
@@ -98,6 +100,23 @@ test("reports an error only while no screen is subscribed", async () => {
   requests[1].reject(new DaylitError("unreachable"));
   await flushPromises();
   expect(onUnobservedError).toHaveBeenCalledOnce();
+});
+
+test("releases every file except one that can be retried", async () => {
+  const { queue, requests, releasedUris } = startUploads(
+    "failed",
+    "refused",
+    "confirmed",
+    "cancelled",
+  );
+  requests[0].reject(new DaylitError("unreachable"));
+  await flushPromises();
+  requests[1].reject(new DaylitError("photo_animated"));
+  await flushPromises();
+  queue.confirmUploads(["id-2"]);
+  queue.cancelUpload("id-3");
+
+  expect(releasedUris).toEqual(["refused", "confirmed", "cancelled"]);
 });
 
 test("cancelling the current upload starts the next one", async () => {

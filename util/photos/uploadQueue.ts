@@ -17,6 +17,8 @@ interface UploadQueueOptions {
   /** Resolves to null if this device cannot decode the file. */
   createPreview: (file: PickedFile) => Promise<string | null>;
   sendUpload: (upload: PhotoUpload, options: TransferOptions) => Promise<void>;
+  /** Called once for each file, when it will not be sent again. */
+  releaseFile: (file: PickedFile) => void;
   /** Called if a transfer ends in an error while no screen is subscribed to show it. */
   onUnobservedError: () => void;
 }
@@ -31,18 +33,32 @@ function getErrorState(error: unknown): UploadState {
   return { type: RETRYABLE_ERROR_CODES.includes(errorCode) ? "failed" : "refused", errorCode };
 }
 
+export function isUploadUnfinished({ state }: PhotoUpload): boolean {
+  return state.type !== "confirmed" && state.type !== "refused";
+}
+
 /** Sends one upload at a time, so that photos reach the profile in the order they were picked. */
 export function createUploadQueue(options: UploadQueueOptions) {
-  const { createId, createPreview, sendUpload, onUnobservedError } = options;
+  const { createId, createPreview, sendUpload, releaseFile, onUnobservedError } = options;
   let uploads: PhotoUpload[] = [];
   let transfer: { uploadId: string; controller: AbortController } | null = null;
   const listeners = new Set<() => void>();
+  const retainedFiles = new Set<PickedFile>();
+
+  function releaseUnusedFiles() {
+    for (const file of retainedFiles) {
+      if (uploads.some((upload) => upload.file === file && isUploadUnfinished(upload))) continue;
+      retainedFiles.delete(file);
+      releaseFile(file);
+    }
+  }
 
   function setUploads(nextUploads: PhotoUpload[]) {
     uploads = nextUploads;
     listeners.forEach((listener) => listener());
     const queuedUpload = uploads.find(({ state }) => state.type === "queued");
     if (queuedUpload && transfer === null) void runTransfer(queuedUpload);
+    releaseUnusedFiles();
   }
 
   function updateUploads(isTarget: (upload: PhotoUpload) => boolean, fields: Partial<PhotoUpload>) {
@@ -94,6 +110,7 @@ export function createUploadQueue(options: UploadQueueOptions) {
 
   /** Queues `files` for `profileId`, and discards the refusals of earlier picks. */
   function addUploads(profileId: string, files: PickedFile[]) {
+    files.forEach((file) => retainedFiles.add(file));
     const addedUploads = files.map((file) => ({
       profileId,
       uploadId: createId(),
