@@ -11,7 +11,7 @@ interface AddPhotoSheetProps {
   onClose: () => void;
 }
 
-/** Stays open under the system's picker: iOS cannot present one from a modal that is closing. */
+/** Stays open under the system's picker, so that it can show a denial or an error. */
 export default function AddPhotoSheet({ maxCount, onClose }: AddPhotoSheetProps) {
   const { openPicker, isPicking, isCameraDenied, isError } = usePhotoPicker(maxCount, onClose);
   return (

@@ -8,6 +8,7 @@ import { PhotoUploadsProvider } from "../../context/PhotoUploadsContext";
 import { ServicesContext } from "../../context/ServicesContext";
 import { SessionContext } from "../../context/SessionContext";
 import { writeStoredValue } from "../../util/deviceStorage";
+import { SheetHost } from "../kit/SheetLayer";
 import PhotoEditor from "./PhotoEditor";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -61,7 +62,9 @@ function renderEditor() {
         <QueryClientProvider client={client}>
           <PhotoUploadsProvider>
             <NavigationContainer>
-              <PhotoEditor />
+              <SheetHost>
+                <PhotoEditor />
+              </SheetHost>
             </NavigationContainer>
           </PhotoUploadsProvider>
         </QueryClientProvider>
