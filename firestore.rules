@@ -49,7 +49,7 @@ service cloud.firestore {
     }
 
     match /profiles/{profileId} {
-      allow get: if isOwner(resource.data.userId);
+      allow read: if isOwner(resource.data.userId);
     }
 
     match /locations/{userId} {

@@ -5,7 +5,7 @@ import type { CallServer } from "../types/calls";
 import type { Backend } from "./backend";
 import { callFunction } from "./callFunction";
 import { toDaylitError } from "./errors";
-import { watchDocument } from "./watchDocument";
+import { watchDocument } from "./listeners";
 
 function getCallPath({ matchId, callId }: CallReference): string {
   return `matches/${matchId}/calls/${callId}`;

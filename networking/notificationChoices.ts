@@ -2,7 +2,7 @@ import { doc } from "firebase/firestore";
 import type { NotificationChoices } from "../domain/notifications";
 import type { Backend } from "./backend";
 import { commitDocument } from "./commitDocument";
-import { watchDocument } from "./watchDocument";
+import { watchDocument } from "./listeners";
 
 export function watchNotificationChoices(backend: Backend, userId: string) {
   return watchDocument<NotificationChoices>(backend, `notificationChoices/${userId}`);

@@ -1,9 +1,10 @@
 import { onAuthStateChanged, signOut } from "firebase/auth";
+import { collection, query, where } from "firebase/firestore";
 import type { ProfileDocument } from "../domain/documents/profile";
 import type { UserDocument } from "../domain/documents/user";
 import type { Subscribe } from "../types/subscription";
 import type { Backend } from "./backend";
-import { watchDocument } from "./watchDocument";
+import { watchDocument, watchQuery } from "./listeners";
 
 export interface Account {
   user: UserDocument;
@@ -15,40 +16,43 @@ export function watchUserId({ auth }: Backend): Subscribe<string | null> {
   return ({ onValue }) => onAuthStateChanged(auth, (user) => onValue(user?.uid ?? null));
 }
 
-/** Emits the user together with the profile that it points to, or null once it is deleted. */
+/**
+ * Emits the user together with its active profile, or null once it is deleted. Querying the
+ * profiles by owner lets both listeners start in one round trip.
+ */
 export function watchAccount(backend: Backend, userId: string): Subscribe<Account | null> {
+  const subscribeToUser = watchDocument<UserDocument>(backend, `users/${userId}`);
+  const subscribeToProfiles = watchQuery<ProfileDocument>(
+    query(collection(backend.firestore, "profiles"), where("userId", "==", userId)),
+  );
+
   return ({ onValue, onError }) => {
-    let user: UserDocument | null = null;
-    let profile: ProfileDocument | null = null;
-    let unsubscribeProfile: (() => void) | undefined;
+    let user: UserDocument | null | undefined;
+    let profiles: ProfileDocument[] = [];
 
     function emitAccount() {
-      if (user === null) onValue(null);
-      else if (user.activeProfileId === (profile?.id ?? null)) onValue({ user, profile });
-    }
-
-    function handleProfile(value: ProfileDocument | null) {
-      profile = value;
-      emitAccount();
+      if (user === undefined) return;
+      if (user === null || user.status === "deleted") return onValue(null);
+      const { activeProfileId } = user;
+      const profile = profiles.find(({ id }) => id === activeProfileId) ?? null;
+      if (profile !== null || activeProfileId === null) onValue({ user, profile });
     }
 
     function handleUser(value: UserDocument | null) {
-      const previousProfileId = user?.activeProfileId;
-      user = value?.status === "deleted" ? null : value;
-      if (user?.activeProfileId && user.activeProfileId !== previousProfileId) {
-        const path = `profiles/${user.activeProfileId}`;
-        const subscribe = watchDocument<ProfileDocument>(backend, path);
-        unsubscribeProfile?.();
-        unsubscribeProfile = subscribe({ onValue: handleProfile, onError });
-      }
+      user = value;
       emitAccount();
     }
 
-    const subscribeToUser = watchDocument<UserDocument>(backend, `users/${userId}`);
+    function handleProfiles(value: ProfileDocument[]) {
+      profiles = value;
+      emitAccount();
+    }
+
     const unsubscribeUser = subscribeToUser({ onValue: handleUser, onError });
+    const unsubscribeProfiles = subscribeToProfiles({ onValue: handleProfiles, onError });
     return () => {
       unsubscribeUser();
-      unsubscribeProfile?.();
+      unsubscribeProfiles();
     };
   };
 }

@@ -4,7 +4,12 @@ import { assertFails } from "@firebase/rules-unit-testing";
 import { expect } from "vitest";
 import { test as rulesTest } from "./rulesTest";
 
-const OWNER_READABLE = ["locations", "notificationChoices", "profiles", "users"];
+const OWNER_OPERATIONS = {
+  users: ["get"],
+  profiles: ["get", "list"],
+  locations: ["get"],
+  notificationChoices: ["get"],
+};
 
 /** Finds the top-level collections in the server's source, so that a new one is tested too. */
 function findCollectionNames() {
@@ -58,7 +63,13 @@ async function listAllowedOperations(reference, ownership) {
 
 test("the source scan finds shared and domain collections", () => {
   expect(COLLECTION_NAMES).toEqual(
-    expect.arrayContaining([...OWNER_READABLE, "blocks", "nudges", "pushTokens", "reports"]),
+    expect.arrayContaining([
+      ...Object.keys(OWNER_OPERATIONS),
+      "blocks",
+      "nudges",
+      "pushTokens",
+      "reports",
+    ]),
   );
 });
 
@@ -77,7 +88,7 @@ test.for(COLLECTION_NAMES)(
     );
 
     expect(Object.fromEntries(allowed)).toEqual({
-      owner: OWNER_READABLE.includes(name) ? ["get"] : [],
+      owner: OWNER_OPERATIONS[name] ?? [],
       stranger: [],
       visitor: [],
       moderator: [],

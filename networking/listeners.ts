@@ -1,4 +1,4 @@
-import { doc, onSnapshot } from "firebase/firestore";
+import { doc, onSnapshot, type Query } from "firebase/firestore";
 import { DaylitError } from "../domain/errors";
 import type { Subscribe } from "../types/subscription";
 import type { Backend } from "./backend";
@@ -18,6 +18,20 @@ export function watchDocument<Document>(
         if (snapshot.exists()) onValue(snapshot.data() as Document);
         else if (snapshot.metadata.fromCache) onError(new DaylitError("unreachable"));
         else onValue(null);
+      },
+      (error) => onError(toDaylitError(error)),
+    );
+}
+
+/** Listens to `query`. Emits an empty result only if the server has confirmed it. */
+export function watchQuery<Document>(query: Query): Subscribe<Document[]> {
+  return ({ onValue, onError }) =>
+    onSnapshot(
+      query,
+      { includeMetadataChanges: true },
+      (snapshot) => {
+        if (snapshot.empty && snapshot.metadata.fromCache) onError(new DaylitError("unreachable"));
+        else onValue(snapshot.docs.map((result) => result.data() as Document));
       },
       (error) => onError(toDaylitError(error)),
     );
