@@ -1,36 +1,48 @@
-import { View } from "react-native";
-import Chip from "../kit/Chip";
-import Field from "../kit/Field";
-import { cardStyles } from "./cardStyles";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../constants/theme";
+import Chip from "./Chip";
+import Field from "./Field";
 
 interface ChipGroupProps<Value extends string> {
   label: string;
+  role?: "radio" | "checkbox";
   values: readonly Value[];
-  labels: Record<NoInfer<Value>, { name: string }>;
-  selectedValue: Value;
-  onSelect: (value: Value) => void;
+  getLabel: (value: Value) => string;
+  selectedValues: Value[];
+  onPress: (value: Value) => void;
+  error?: string;
 }
 
 export default function ChipGroup<Value extends string>({
   label,
+  role = "radio",
   values,
-  labels,
-  selectedValue,
-  onSelect,
+  getLabel,
+  selectedValues,
+  onPress,
+  error,
 }: ChipGroupProps<Value>) {
   return (
-    <Field label={label}>
-      <View role="radiogroup" aria-label={label} style={cardStyles.wrappingRow}>
+    <Field label={label} error={error}>
+      <View
+        role={role === "radio" ? "radiogroup" : "group"}
+        aria-label={label}
+        style={styles.chips}
+      >
         {values.map((value) => (
           <Chip
             key={value}
-            role="radio"
-            label={labels[value].name}
-            isSelected={value === selectedValue}
-            onPress={() => onSelect(value)}
+            role={role}
+            label={getLabel(value)}
+            isSelected={selectedValues.includes(value)}
+            onPress={() => onPress(value)}
           />
         ))}
       </View>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+});

@@ -5,11 +5,11 @@ import { REPORT_REASONS, SANCTION_ACTIONS } from "../../domain/reports";
 import type { CaseAction, DecisionForm } from "../../hooks/moderation/useDecisionForm";
 import { formatCount } from "../../util/formatting";
 import AppText from "../kit/AppText";
+import ChipGroup from "../kit/ChipGroup";
 import ConfirmSheet from "../kit/ConfirmSheet";
 import Field from "../kit/Field";
 import Slider from "../kit/Slider";
 import TextField from "../kit/TextField";
-import ChipGroup from "./ChipGroup";
 
 interface DecisionSheetProps {
   form: DecisionForm;
@@ -80,9 +80,9 @@ export default function DecisionSheet({
           <ChipGroup
             label="Action"
             values={SANCTION_ACTIONS}
-            labels={ACTION_LABELS}
-            selectedValue={action}
-            onSelect={onChangeAction}
+            getLabel={(value) => ACTION_LABELS[value].name}
+            selectedValues={[action]}
+            onPress={onChangeAction}
           />
           {action === "suspend" && (
             <Field
@@ -99,9 +99,9 @@ export default function DecisionSheet({
           <ChipGroup
             label="Reason they'll see"
             values={REPORT_REASONS}
-            labels={REASON_LABELS}
-            selectedValue={reason.value}
-            onSelect={reason.onChange}
+            getLabel={(value) => REASON_LABELS[value].name}
+            selectedValues={[reason.value]}
+            onPress={reason.onChange}
           />
         </>
       )}

@@ -1,8 +1,10 @@
 import { useController, type Control } from "react-hook-form";
+import { GENDER_LABELS } from "../../constants/labels";
 import type { ProfileDetails } from "../../domain/contract/profiles";
+import { GENDERS } from "../../domain/genders";
 import { MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH } from "../../domain/limits";
+import ChipGroup from "../kit/ChipGroup";
 import TextField from "../kit/TextField";
-import GenderChips from "./GenderChips";
 
 interface AboutFieldsProps {
   control: Control<ProfileDetails>;
@@ -36,10 +38,11 @@ export default function AboutFields({ control }: AboutFieldsProps) {
         characterLimit={MAX_BIO_LENGTH}
         {...bioProps}
       />
-      <GenderChips
+      <ChipGroup
         label="Your gender"
-        role="radio"
-        selected={[gender.field.value]}
+        values={GENDERS}
+        getLabel={(value) => GENDER_LABELS[value].singular}
+        selectedValues={[gender.field.value]}
         onPress={gender.field.onChange}
         error={gender.fieldState.error?.message}
       />

@@ -1,13 +1,14 @@
 import { useController, type Control } from "react-hook-form";
+import { GENDER_LABELS } from "../../constants/labels";
 import { DISTANCE_LIMITS_KM } from "../../domain/bands";
 import type { ProfileDetails } from "../../domain/contract/profiles";
-import type { Gender } from "../../domain/genders";
+import { GENDERS, type Gender } from "../../domain/genders";
 import { MAX_AGE, MIN_AGE } from "../../domain/limits";
 import AppText from "../kit/AppText";
+import ChipGroup from "../kit/ChipGroup";
 import Field from "../kit/Field";
 import Section from "../kit/Section";
 import Slider from "../kit/Slider";
-import GenderChips from "./GenderChips";
 
 interface PreferenceFieldsProps {
   control: Control<ProfileDetails>;
@@ -31,10 +32,12 @@ export default function PreferenceFields({ control }: PreferenceFieldsProps) {
           Nobody else sees these choices.
         </AppText>
       </Section>
-      <GenderChips
+      <ChipGroup
         label="Interested in"
         role="checkbox"
-        selected={genders.value}
+        values={GENDERS}
+        getLabel={(value) => GENDER_LABELS[value].plural}
+        selectedValues={genders.value}
         onPress={toggleGender}
         error={fieldState.error?.message}
       />
