@@ -2,6 +2,7 @@ import { createContext, use, useEffect, useMemo, type PropsWithChildren } from "
 import type { ProfileDocument } from "../domain/documents/profile";
 import { endAuthSession, watchAccount, watchUserId, type Account } from "../networking/session";
 import { clearStoredValues } from "../util/deviceStorage";
+import { clearPhotoCache } from "../util/photos/clearPhotoCache";
 import { showErrorToast } from "../util/toasts";
 import { useSubscription } from "../util/useSubscription";
 import { useServices } from "./ServicesContext";
@@ -32,7 +33,9 @@ export function SessionProvider({ children }: PropsWithChildren) {
 
   // However the session ended, nothing of the account stays on the phone.
   useEffect(() => {
-    if (userId === null) clearStoredValues().catch(showErrorToast);
+    if (userId !== null) return;
+    clearPhotoCache();
+    clearStoredValues().catch(showErrorToast);
   }, [userId]);
 
   const session = useMemo((): Session => {
