@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation
 import { SheetHost } from "../components/kit/SheetLayer";
 import { colors } from "../constants/theme";
 import type { Account } from "../networking/session";
+import { BROWSER_HISTORY_OPTIONS } from "./browserHistory";
 import { getInitialRouteNames, getStage, type Stage } from "./stages";
 import { memberRoutes } from "./memberRoutes";
 import { onboardingRoutes } from "./onboardingRoutes";
@@ -44,7 +45,7 @@ export default function RootNavigator({ account }: RootNavigatorProps) {
       key={stage === "member" ? account?.user.activeProfileId : stage}
       theme={THEME}
       initialState={{ routes }}
-      // A screen's name in the browser's history could reveal what the member was doing.
+      linking={BROWSER_HISTORY_OPTIONS}
       documentTitle={{ formatter: () => "Daylit" }}
     >
       <SheetHost>

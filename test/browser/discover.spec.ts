@@ -123,3 +123,18 @@ test("blocking from Profile Detail removes each from the other's batch", async (
   await expect(page.getByText(/No one nearby yet|That's everyone for today/)).toBeVisible();
   expect((await server.callAs(theo, "buildBatch")).cards).toEqual([]);
 });
+
+test("the browser's back button closes a profile, and the address never names it", async ({
+  server,
+  openAs,
+}) => {
+  const [maya] = await createMembers(server, ["Maya", "Theo"]);
+  const page = await openAs(maya);
+  await getCards(page, "Theo").click();
+  await expect(page.getByRole("button", { name: "Pass" })).toBeVisible();
+  await expect(page).toHaveURL("/");
+
+  await page.goBack();
+
+  await expect(getCards(page, "Theo")).toBeVisible();
+});
