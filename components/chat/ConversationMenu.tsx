@@ -4,7 +4,6 @@ import { DELETED_USER_NAME } from "../../constants/reportLabels";
 import type { MatchWithCard } from "../../context/MatchesContext";
 import { useActiveProfile } from "../../context/SessionContext";
 import { getOtherProfileId } from "../../domain/documents/match";
-import { useDiscardUnsentText } from "../../hooks/chat/useDiscardUnsentText";
 import { useUnmatch } from "../../hooks/useUnmatch";
 import Button from "../kit/Button";
 import ConfirmSheet from "../kit/ConfirmSheet";
@@ -25,12 +24,7 @@ export default function ConversationMenu({ match, onMatchEnded, onClose }: Conve
   const [isConfirming, setIsConfirming] = useState(false);
   const displayName = match.card?.displayName ?? DELETED_USER_NAME;
   const target = { profileId, displayName, matchId: match.id };
-  const discardUnsentText = useDiscardUnsentText(match.id);
-  const handleMatchEnded = () => {
-    discardUnsentText();
-    onMatchEnded();
-  };
-  const removal = useUnmatch("a deleted user", handleMatchEnded);
+  const removal = useUnmatch("a deleted user", onMatchEnded);
 
   function openReport() {
     onClose();
@@ -38,7 +32,7 @@ export default function ConversationMenu({ match, onMatchEnded, onClose }: Conve
   }
 
   if (match.card)
-    return <MatchMenu target={target} onMatchEnded={handleMatchEnded} onClose={onClose} />;
+    return <MatchMenu target={target} onMatchEnded={onMatchEnded} onClose={onClose} />;
   if (isConfirming) {
     return (
       <ConfirmSheet

@@ -1,5 +1,6 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import type { ProfileTarget } from "../../types/navigation";
 import Button from "../kit/Button";
 import EmptyState from "../kit/EmptyState";
@@ -15,6 +16,7 @@ interface ReportSentProps {
 
 export default function ReportSent({ target, canBlock }: ReportSentProps) {
   const navigation = useNavigation();
+  const { returnToTabs } = useScreenExit();
   const [isBlocking, setIsBlocking] = useState(false);
 
   const footer = (
@@ -40,7 +42,7 @@ export default function ReportSent({ target, canBlock }: ReportSentProps) {
         <BlockSheet
           target={target}
           // The screens below this one show the person who is now blocked.
-          onBlocked={() => navigation.dispatch(StackActions.popToTop())}
+          onBlocked={returnToTabs}
           onClose={() => setIsBlocking(false)}
         />
       )}

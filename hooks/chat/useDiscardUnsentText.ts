@@ -1,12 +1,13 @@
 import { useOutbox } from "../../context/OutboxContext";
-import { useDraft } from "./useDraft";
+import { writeStoredValue } from "../../util/deviceStorage";
+import { showErrorToast } from "../../util/toasts";
+import { getDraftKey } from "./useDraft";
 
-/** Returns the function that deletes the draft and queued messages of `matchId` from the device. */
-export function useDiscardUnsentText(matchId: string): () => void {
+/** Returns the function that deletes the draft and queued messages of a match from the device. */
+export function useDiscardUnsentText(): (matchId: string) => void {
   const outbox = useOutbox();
-  const draft = useDraft(matchId);
-  return () => {
+  return (matchId) => {
     outbox.removeEntries((entry) => entry.matchId === matchId);
-    draft.storeValue(null);
+    writeStoredValue(getDraftKey(matchId), null).catch(showErrorToast);
   };
 }

@@ -16,11 +16,6 @@ import { expect, goOffline, goOnline, test } from "./support";
 const COMMIT_URL = /documents:commit/;
 const DENIED_COMMIT_ERROR = /status of 403 .*documents:commit/;
 
-// After a dropped channel the Firestore SDK requests this image, which the test browser blocks.
-test.beforeEach(({ consoleErrors }) => {
-  consoleErrors.allowPattern(/ERR_NAME_NOT_RESOLVED .*\/cleardot\.gif/);
-});
-
 function waitForDeniedCommit(page) {
   return page.waitForResponse(
     (response) => COMMIT_URL.test(response.url()) && response.status() === 403,

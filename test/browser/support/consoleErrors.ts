@@ -3,6 +3,8 @@ const EXPECTED_ERROR_PATTERNS = [
   /Failed to load resource: the server responded with a status of 4\d\d .*:5001\//,
   /Failed to load resource: net::ERR_(INTERNET_DISCONNECTED|FAILED)/,
   /Could not reach Cloud Firestore backend/,
+  // After a dropped channel the Firestore SDK requests this image, which the test browser blocks.
+  /ERR_NAME_NOT_RESOLVED .*\/cleardot\.gif/,
 ];
 
 export function createConsoleErrorLog() {
