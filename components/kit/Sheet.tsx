@@ -20,6 +20,9 @@ const ENTRY_DISTANCE = 160;
 /**
  * A bottom sheet, open while it is mounted. It hides while another screen covers its own, so that
  * an incoming call is never behind it.
+ *
+ * Keep a text field's state in a component inside `children`. On iOS, new `children` render one
+ * commit late, and a late `value` moves the cursor and cancels autocorrect.
  */
 export default function Sheet({ title, description, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();

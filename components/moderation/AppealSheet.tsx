@@ -5,14 +5,10 @@ import Sheet from "../kit/Sheet";
 import TextField from "../kit/TextField";
 import CaseLink from "./CaseLink";
 
-export default function AppealSheet({ onClose }: { onClose: () => void }) {
+function SanctionSearchForm({ onOpenCase }: { onOpenCase: () => void }) {
   const search = useSanctionSearch();
   return (
-    <Sheet
-      title="Look up an appeal"
-      description="Find the cases behind a member's sanction, even if they have deleted their account."
-      onClose={onClose}
-    >
+    <>
       <TextField
         label="Their e-mail address"
         inputMode="email"
@@ -28,8 +24,20 @@ export default function AppealSheet({ onClose }: { onClose: () => void }) {
       <Button label="Search" isLoading={search.isSearching} onPress={search.submitForm} />
       {search.results?.length === 0 && <Notice>Nothing is in force for that address.</Notice>}
       {search.results?.map((report) => (
-        <CaseLink key={report.id} report={report} onOpen={onClose} />
+        <CaseLink key={report.id} report={report} onOpen={onOpenCase} />
       ))}
+    </>
+  );
+}
+
+export default function AppealSheet({ onClose }: { onClose: () => void }) {
+  return (
+    <Sheet
+      title="Look up an appeal"
+      description="Find the cases behind a member's sanction, even if they have deleted their account."
+      onClose={onClose}
+    >
+      <SanctionSearchForm onOpenCase={onClose} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useController } from "react-hook-form";
+import { Controller, useController } from "react-hook-form";
 import { REASON_LABELS } from "../../constants/reportLabels";
 import { MAX_REPORT_NOTES_LENGTH, MAX_SUSPENSION_DAYS } from "../../domain/limits";
 import { REPORT_REASONS, SANCTION_ACTIONS } from "../../domain/reports";
@@ -58,7 +58,6 @@ export default function DecisionSheet({
   onClose,
 }: DecisionSheetProps) {
   const { control } = form;
-  const { field: note, fieldState: noteState } = useController({ control, name: "note" });
   const { field: reason } = useController({ control, name: "reason" });
   const { field: dayCount } = useController({ control, name: "dayCount" });
   const { title, description, confirmLabel } = ACTION_LABELS[action];
@@ -105,13 +104,19 @@ export default function DecisionSheet({
           />
         </>
       )}
-      <TextField
-        label="Why? Only moderators see this"
-        multiline
-        characterLimit={MAX_REPORT_NOTES_LENGTH}
-        value={note.value}
-        error={noteState.error?.message}
-        onChangeText={note.onChange}
+      <Controller
+        control={control}
+        name="note"
+        render={({ field, fieldState }) => (
+          <TextField
+            label="Why? Only moderators see this"
+            multiline
+            characterLimit={MAX_REPORT_NOTES_LENGTH}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+          />
+        )}
       />
     </ConfirmSheet>
   );
