@@ -36,7 +36,7 @@ const SCREENS = [
   {
     route: "Report",
     params: { profileId: "theo", displayName: "Theo", matchId },
-    text: "Report Theo",
+    text: "Coffee on Friday?",
   },
   { route: "PastMatches", text: "Nuno" },
   { route: "AccountNotice", account: banned, text: "Your account is banned" },

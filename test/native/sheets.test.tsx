@@ -91,6 +91,13 @@ test("hides a sheet when a call arrives", async () => {
   expect(screen.queryByText("Unmatch Theo?", { includeHiddenElements: true })).toBeNull();
 });
 
+test("opens the full-screen photo viewer", async () => {
+  await renderApp(CASE);
+  await pressButtons("Zoom in on photo 1");
+
+  expect(screen.getByRole("button", { name: "Zoom out" })).toBeDisabled();
+});
+
 describe("a sheet with a text field", () => {
   async function searchAppeals(email) {
     const services = await renderApp(CONSOLE);
