@@ -2,7 +2,7 @@
 jest.mock("../../../networking/callFunction", () => ({
   callFunction: (backend, name, input) => backend.callFunction(name, input),
 }));
-jest.mock("../../../networking/watchDocument", () => ({
+jest.mock("../../../networking/listeners", () => ({
   watchDocument: (backend, path) => backend.watchValue(path),
 }));
 jest.mock("../../../networking/session", () => ({
