@@ -5,6 +5,8 @@ process.env.TZ = "Pacific/Kiritimati";
 module.exports = {
   // The first test of a file transforms React Native, which is slow on a cold cache.
   testTimeout: 120_000,
+  // On two cores the default is one worker, which would run the platforms in sequence.
+  maxWorkers: 2,
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

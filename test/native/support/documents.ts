@@ -9,6 +9,7 @@ const USER = {
   notice: null,
   activeMode: "relationship",
   activeProfileId: "maya",
+  profileIds: { relationship: "maya" },
   lastModeSwitchAt: null,
   hasLocation: true,
   liveCall: null,
