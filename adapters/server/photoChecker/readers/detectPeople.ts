@@ -34,11 +34,9 @@ async function runModels(pixels: Buffer): Promise<PeopleScores> {
   }
 }
 
-/** Looks for faces and persons in `bitmap` after rotating it clockwise by `degrees`. */
-export async function detectPeople(bitmap: Bitmap, degrees = 0): Promise<PeopleScores> {
+export async function detectPeople(bitmap: Bitmap): Promise<PeopleScores> {
   const pixels = await openBitmap(bitmap)
     .resize(INPUT_SIDE_PIXELS, INPUT_SIDE_PIXELS, { fit: "contain" })
-    .rotate(degrees)
     .raw()
     .toBuffer();
   // Human keeps a detection's state in module variables, so detections run one at a time.

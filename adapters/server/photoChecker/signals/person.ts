@@ -6,7 +6,6 @@ import type { Finding } from "../scoring";
 const CLEAR_FACE_SCORES: PeopleScores = { face: 0.6, person: 0.3 };
 /** Either model's hint is enough for a review, because a rejection turns a member away. */
 const POSSIBLE_PERSON_SCORES: PeopleScores = { face: 0.3, person: 0.2 };
-const SIDEWAYS_DEGREES = [90, 270];
 
 function hasClearFace({ face, person }: PeopleScores): boolean {
   return face >= CLEAR_FACE_SCORES.face && person >= CLEAR_FACE_SCORES.person;
@@ -20,9 +19,5 @@ export async function checkPerson({ bitmap }: Photo): Promise<Finding[]> {
   const scores = await detectPeople(bitmap);
   if (hasClearFace(scores)) return [{ code: "clear_face" }];
   if (hasPossiblePerson(scores)) return [{ code: "unclear_face" }];
-  // A photo that lost its orientation tag lies on its side, where the models can miss a person.
-  for (const degrees of SIDEWAYS_DEGREES) {
-    if (hasClearFace(await detectPeople(bitmap, degrees))) return [{ code: "unclear_face" }];
-  }
   return [{ code: "no_person" }];
 }
