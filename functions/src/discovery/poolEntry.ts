@@ -12,13 +12,14 @@ import { getSeededFraction } from "./seededRandom";
 interface Grid {
   /** A viewer searches the first grid whose `maxDistanceKm` is at least their own. */
   maxDistanceKm: number;
+  /** Larger cells store fewer index entries for a profile and scan more for a query. */
   cellKm: number;
 }
 
-const COARSEST_GRID: Grid = { maxDistanceKm: MAX_DISTANCE_KM, cellKm: 2 * MAX_DISTANCE_KM };
+const COARSEST_GRID: Grid = { maxDistanceKm: MAX_DISTANCE_KM, cellKm: 4 * MAX_DISTANCE_KM };
 const GRIDS: Grid[] = [
-  { maxDistanceKm: 10, cellKm: 20 },
-  { maxDistanceKm: 50, cellKm: 100 },
+  { maxDistanceKm: 10, cellKm: 40 },
+  { maxDistanceKm: 50, cellKm: 200 },
   COARSEST_GRID,
 ];
 
