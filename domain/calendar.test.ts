@@ -84,8 +84,12 @@ describe.for([
 ])("changing the zone at the end of every $unit", ({ getNextPeriod, oldKey, lengthMs }) => {
   const zoneSequences = fc.array(zones, { minLength: 2, maxLength: 8 });
   const periodSequences = fc.tuple(times, zoneSequences).map(([startMs, zoneSequence]) => {
-    let period = { key: oldKey, endMs: startMs };
-    return zoneSequence.map((zone) => (period = getNextPeriod(period.key, period.endMs, zone)));
+    const periods = [];
+    for (const zone of zoneSequence) {
+      const previous = periods.at(-1) ?? { key: oldKey, endMs: startMs };
+      periods.push(getNextPeriod(previous.key, previous.endMs, zone));
+    }
+    return periods;
   });
 
   test("never repeats a key or goes back to an earlier one", () => {

@@ -1,4 +1,5 @@
 import type { Timestamp } from "firebase-admin/firestore";
+import type { UserDocument } from "../../../domain/documents/user";
 import { getCollection } from "../collections";
 import type { Dependencies } from "../dependencies";
 
@@ -24,6 +25,10 @@ export interface SeparationDocument {
 
 export function getBlockId(blockerUserId: string, blockedProfileId: string): string {
   return `${blockerUserId}_${blockedProfileId}`;
+}
+
+export function listPossibleBlockIds(blocker: UserDocument, blocked: UserDocument): string[] {
+  return Object.values(blocked.profileIds).map((profileId) => getBlockId(blocker.id, profileId));
 }
 
 export function getSeparationId(userId: string, otherUserId: string): string {

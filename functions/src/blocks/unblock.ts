@@ -1,14 +1,25 @@
-import type { UserDocument } from "../../../domain/documents/user";
+import { DAY_MS } from "../../../domain/time";
 import { lockUser } from "../authorization";
 import { getBatches } from "../discovery/batchDocument";
+import { prepareRateLimit, type RateLimit } from "../rateLimits";
 import type { Handler } from "../serverModule";
 import { readDocuments, requireData } from "../transactions";
-import { getBlockId, getBlocks, getSeparationId, getSeparations } from "./blockDocuments";
+import {
+  getBlockId,
+  getBlocks,
+  getSeparationId,
+  getSeparations,
+  listPossibleBlockIds,
+} from "./blockDocuments";
 import { readPairDocuments } from "./readPairDocuments";
 
-function listPossibleBlockIds(blocker: UserDocument, blocked: UserDocument): string[] {
-  return Object.values(blocked.profileIds).map((profileId) => getBlockId(blocker.id, profileId));
-}
+/** Limits how often a member can block and unblock to test whether two profiles are one person. */
+const UNBLOCK_LIMIT: RateLimit = {
+  name: "unblocks",
+  maxCount: 5,
+  windowMs: DAY_MS,
+  errorCode: "too_many_requests",
+};
 
 export const unblock: Handler<"unblock"> = (dependencies, caller, { profileId }) =>
   dependencies.firestore.runTransaction(async (transaction) => {
@@ -26,7 +37,9 @@ export const unblock: Handler<"unblock"> = (dependencies, caller, { profileId })
       readDocuments(transaction, blockReferences),
       readPairDocuments(dependencies, transaction, user, owner),
     ]);
+    const countUnblock = await prepareRateLimit(dependencies, transaction, UNBLOCK_LIMIT, user.id);
 
+    countUnblock();
     transaction.delete(reference);
     const staysSeparated = pairBlocks.length > 1 || matches.length > 0;
     if (staysSeparated) return;

@@ -27,11 +27,13 @@ export function prependNudgers(
 ): BatchDocument {
   const nudgerIds = new Set(batch.nudgers.map((nudger) => nudger.profileId));
   const shownIds = new Set(shownProfiles.map((profile) => profile.id));
-  const ordinary = batch.entries.filter(
+  const unprioritizedEntries = batch.entries.filter(
     (entry) => shownIds.has(entry.profileId) && !entry.isPrioritized,
   );
-  const promoted = ordinary.filter((entry) => nudgerIds.has(entry.profileId));
-  const replaceable = ordinary.filter((entry) => !nudgerIds.has(entry.profileId)).reverse();
+  const promoted = unprioritizedEntries.filter((entry) => nudgerIds.has(entry.profileId));
+  const replaceable = unprioritizedEntries
+    .filter((entry) => !nudgerIds.has(entry.profileId))
+    .reverse();
 
   const freeSlotCount = BATCH_SIZE - batch.entries.length;
   const added = candidates
@@ -39,11 +41,20 @@ export function prependNudgers(
     .map((candidate) => buildEntry(viewer, candidate));
   const replaced = replaceable.slice(0, Math.max(0, added.length - freeSlotCount));
 
-  const front = [...added, ...promoted].map((entry) => ({ ...entry, isPrioritized: true }));
-  const rest = batch.entries.filter(
+  const prependedEntries = [...added, ...promoted].map((entry) => ({
+    ...entry,
+    isPrioritized: true,
+  }));
+  const retainedEntries = batch.entries.filter(
     (entry) => !promoted.includes(entry) && !replaced.includes(entry),
   );
-  return { ...batch, entries: [...shuffleBySeed(settings, getDailySeed(batch), front), ...rest] };
+  return {
+    ...batch,
+    entries: [
+      ...shuffleBySeed(settings, getDailySeed(batch), prependedEntries),
+      ...retainedEntries,
+    ],
+  };
 }
 
 /** Fills the free slots of `batch` with the first of `candidates` and moves its cursor past them. */

@@ -4,7 +4,7 @@ import { filterDrawable } from "./exclusions";
 import type { PoolProfile } from "./poolEntry";
 import { buildPoolQuery, type KeyRange } from "./poolQuery";
 
-/** Leaves a batch after the usual losses: the corners of the distance box, and answered people. */
+/** Above `BATCH_SIZE`, because the exact distance check and the exclusions remove some results. */
 export const FIRST_PAGE_SIZE = 18;
 /** The profile, an answer and a separation. */
 export const MAX_READS_PER_PROFILE = 3;

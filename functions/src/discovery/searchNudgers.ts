@@ -27,7 +27,7 @@ export interface NudgerResult {
 }
 
 /** An uncounted nudger can only become eligible by an edit, which must not change a full batch. */
-function listWaitingNudgers(batch: BatchDocument): Nudger[] {
+function listUndrawnNudgers(batch: BatchDocument): Nudger[] {
   const isShort = batch.entries.length < BATCH_SIZE;
   return batch.nudgers.filter(
     ({ profileId, isCounted }) => (isCounted || isShort) && !findEntry(batch, profileId),
@@ -45,7 +45,7 @@ function filterCandidates(
 }
 
 /** Searches the nudgers that an earlier call evaluated today. */
-async function searchWaitingNudgers(
+async function searchEvaluatedNudgers(
   dependencies: Dependencies,
   context: BatchContext,
   targetCount: number,
@@ -54,7 +54,7 @@ async function searchWaitingNudgers(
   const queue = shuffleBySeed(
     dependencies.settings,
     getDailySeed(batch),
-    listWaitingNudgers(batch),
+    listUndrawnNudgers(batch),
   );
   const candidates: MatchableProfile[] = [];
   let pageSize = FIRST_NUDGE_PAGE_SIZE;
@@ -100,7 +100,7 @@ async function searchDueNudges(
 export function getMaxNudgerReads({ batch, dueNudges }: BatchContext): number {
   const evaluationCount =
     dueNudges.length < FIRST_NUDGE_PAGE_SIZE ? dueNudges.length : MAX_EVALUATIONS_PER_CALL;
-  return listWaitingNudgers(batch).length + READS_PER_EVALUATION * evaluationCount;
+  return listUndrawnNudgers(batch).length + READS_PER_EVALUATION * evaluationCount;
 }
 
 /**
@@ -115,7 +115,14 @@ export async function searchNudgers(
     (entry) => entry.isAnswered || entry.isPrioritized,
   );
   const targetCount = BATCH_SIZE - fixedEntries.length;
-  const waiting = await searchWaitingNudgers(dependencies, context, targetCount);
-  const due = await searchDueNudges(dependencies, context, targetCount - waiting.length);
-  return { ...due, candidates: [...waiting, ...due.candidates] };
+  const evaluatedCandidates = await searchEvaluatedNudgers(dependencies, context, targetCount);
+  const evaluationResult = await searchDueNudges(
+    dependencies,
+    context,
+    targetCount - evaluatedCandidates.length,
+  );
+  return {
+    ...evaluationResult,
+    candidates: [...evaluatedCandidates, ...evaluationResult.candidates],
+  };
 }

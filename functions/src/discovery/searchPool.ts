@@ -41,10 +41,10 @@ function listCycleRanges(cursor: DrawCursor): KeyRange[] {
 
 /** Those who can have become eligible since `search`: by a write, or by reaching `ageMin`. */
 function listUpdateRanges(search: PoolSearch, ageMin: number, utcDate: string): KeyRange[] {
-  const written: KeyRange = { field: "changeKey", after: search.changeKey, until: Infinity };
-  if (search.utcDate === utcDate) return [written];
+  const changeRange: KeyRange = { field: "changeKey", after: search.changeKey, until: Infinity };
+  if (search.utcDate === utcDate) return [changeRange];
   const bornAfter = getLatestBirthDate(ageMin, search.utcDate);
-  return [written, { field: "drawKey", after: -Infinity, until: Infinity, bornAfter }];
+  return [changeRange, { field: "drawKey", after: -Infinity, until: Infinity, bornAfter }];
 }
 
 /** Returns the next step: a new cycle, the rest of a search, or the updates since it ended. */
@@ -102,13 +102,13 @@ export async function searchPool(
 
   const search = planSearch(dependencies, viewer, batch);
   const isUpdate = search.ranges[0]?.field === "changeKey";
-  const known = [...batch.entries, ...search.carriedOver];
+  const skippedEntries = [...batch.entries, ...search.carriedOver];
   const [carriedOver, { candidates, remainingRanges, scannedCount }] = await Promise.all([
     readCarriedOver(dependencies, viewer, search),
     scanPool(dependencies, viewer, {
       ranges: search.ranges,
       prefetchFraction: isUpdate ? 1 : estimateWrappedFraction(batch.cursor),
-      skippedProfileIds: [viewer.id, ...known.map(({ profileId }) => profileId)],
+      skippedProfileIds: [viewer.id, ...skippedEntries.map(({ profileId }) => profileId)],
       targetCount,
       readLimit: readLimit - MAX_READS_PER_PROFILE * search.carriedOver.length,
     }),

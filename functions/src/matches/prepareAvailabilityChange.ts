@@ -37,9 +37,26 @@ async function filterAvailableMatches(
   );
 }
 
+/** The other person keeps an active match as a read-only thread; a paused match stays hidden. */
+function buildDeletionUpdate(
+  match: MatchDocument,
+  deletedUser: UserDocument,
+): Partial<MatchDocument> {
+  const isOtherProfile = (profileId: string) => profileId !== deletedUser.profileIds[match.mode];
+  const names = Object.entries(match.displayNames).filter(([profileId]) =>
+    isOtherProfile(profileId),
+  );
+  return {
+    state: "ended",
+    viewerProfileIds: match.viewerProfileIds.filter(isOtherProfile),
+    displayNames: Object.fromEntries(names),
+    unseenProfileIds: [],
+  };
+}
+
 /**
  * Applies `changes` (mode, status or hold) to `user` with all that follows from them: profile
- * visibility, pausing or resuming matches, and ending a live call whose match is lost.
+ * visibility, the state of each match, and ending a live call whose match is lost.
  */
 export async function prepareAvailabilityChange(
   dependencies: Dependencies,
@@ -59,10 +76,15 @@ export async function prepareAvailabilityChange(
     transaction.update(collections.users.doc(user.id), changes);
     for (const profile of profiles) writeProfile(dependencies, transaction, updatedUser, profile);
     for (const match of matches) {
+      const reference = collections.matches.doc(match.id);
+      if (updatedUser.status === "deleted") {
+        transaction.update(reference, buildDeletionUpdate(match, user));
+        continue;
+      }
       const state = available.includes(match) ? "active" : "paused";
       if (state === match.state) continue;
       const viewerProfileIds = state === "active" ? match.profileIds : [];
-      transaction.update(collections.matches.doc(match.id), { state, viewerProfileIds });
+      transaction.update(reference, { state, viewerProfileIds });
     }
     endCall?.();
   };

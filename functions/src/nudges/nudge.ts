@@ -20,8 +20,9 @@ export const nudge: Handler<"nudge"> = (dependencies, caller, { profileId: toPro
       transaction.get(getBatches(dependencies).doc(fromProfileId)),
     ]);
 
-    const repeated = nudgeSnapshot.data();
-    if (repeated) return { matchId: repeated.completedMatchId, allowance: getAllowance(nudgeWeek) };
+    const existingNudge = nudgeSnapshot.data();
+    if (existingNudge)
+      return { matchId: existingNudge.completedMatchId, allowance: getAllowance(nudgeWeek) };
     if (nudgeWeek.spentCount >= NUDGES_PER_WEEK) throw new DaylitError("limit_reached");
     const batch = batchSnapshot.data();
     if (!hasUnansweredEntry(batch, toProfileId)) throw new DaylitError("profile_unavailable");

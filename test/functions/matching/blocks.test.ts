@@ -82,6 +82,25 @@ describe("the Blocked list", () => {
     expect(await backend.callAs(maya, "listBlocks")).toMatchObject([{ displayName: "Inês" }]);
   });
 
+  test("does not reveal the new name of a lost match", async ({ backend }) => {
+    const { maya, ines, matchId } = await insertMatchedPair(backend);
+    await backend.callAs(ines, "unmatch", { matchId });
+    await editProfile(backend, ines, { displayName: "New name" });
+    await callOnProfile(backend, maya, "block", ines);
+
+    expect(await backend.callAs(maya, "listBlocks")).toMatchObject([{ displayName: "Inês" }]);
+  });
+
+  test("does not reveal the name of someone who blocked the caller first", async ({ backend }) => {
+    const [maya, ines] = await insertEligibleMembers(backend, 2);
+    await callOnProfile(backend, ines, "block", maya);
+    await callOnProfile(backend, maya, "block", ines);
+
+    expect(await backend.callAs(maya, "listBlocks")).toMatchObject([
+      { displayName: "Unavailable profile" },
+    ]);
+  });
+
   test("shows two profiles of one person as two people, newest first", async ({ backend }) => {
     const { maya, firstProfile, secondProfile } = await blockBothProfiles(backend);
     const nowMs = backend.clock.now();
@@ -121,6 +140,16 @@ describe("unblock", () => {
     await callOnProfile(backend, maya, "unblock", ines);
 
     expect(await listBothBatches(backend, maya, ines)).toEqual([]);
+  });
+
+  test("is refused the sixth time in a day", async ({ backend }) => {
+    const [maya, ...others] = await insertEligibleMembers(backend, 7);
+    for (const other of others) await callOnProfile(backend, maya, "block", other);
+    for (const other of others.slice(1)) await callOnProfile(backend, maya, "unblock", other);
+
+    await expect(callOnProfile(backend, maya, "unblock", others[0])).rejects.toThrow(
+      "too_many_requests",
+    );
   });
 
   test("restores no Nudge", async ({ backend }) => {
