@@ -11,23 +11,8 @@ import { writeStoredValue } from "../../util/deviceStorage";
 import { SheetHost } from "../kit/SheetLayer";
 import PhotoEditor from "./PhotoEditor";
 
-jest.mock("@react-native-async-storage/async-storage", () =>
-  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
-);
-jest.mock("@react-native-community/netinfo", () =>
-  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
-);
-jest.mock("react-native-keyboard-controller", () =>
-  jest.requireActual("react-native-keyboard-controller/jest"),
-);
-jest.mock(
-  "react-native-safe-area-context",
-  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
-);
 jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
-jest.mock("firebase/app", () => ({}));
 jest.mock("firebase/functions", () => ({}));
-jest.mock("../../networking/session", () => ({}));
 jest.mock("expo-crypto", () => ({ randomUUID: () => "upload-1" }));
 jest.mock("expo-linking", () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock("expo-file-system", () => ({ File: jest.fn() }));
