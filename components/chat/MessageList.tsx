@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type RefObject } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View, type NativeScrollEvent } from "react-native";
 import { colors, spacing } from "../../constants/theme";
 import type { ThreadRow } from "../../util/chat/threadRows";
 import IconButton from "../kit/IconButton";
@@ -17,6 +17,7 @@ interface MessageListProps {
 
 /** Within this distance of the newest row, the list follows new messages. */
 const FOLLOW_DISTANCE = 160;
+const LOAD_OLDER_DISTANCE = 80;
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
 
 export default function MessageList({
@@ -27,6 +28,14 @@ export default function MessageList({
   onOldestReached,
 }: MessageListProps) {
   const [isScrolledUp, setIsScrolledUp] = useState(false);
+
+  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    setIsScrolledUp(contentOffset.y > FOLLOW_DISTANCE);
+    // `onEndReached` does not fire if a new message is added during the scroll.
+    const distanceToOldest = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    if (distanceToOldest < LOAD_OLDER_DISTANCE) onOldestReached();
+  }
+
   return (
     <View style={styles.container}>
       <FlatList
@@ -43,9 +52,7 @@ export default function MessageList({
         initialNumToRender={20}
         onEndReached={onOldestReached}
         onEndReachedThreshold={0.1}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolledUp(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
-        }
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
