@@ -24,7 +24,7 @@ interface MatchesState {
   refetch: () => void;
 }
 
-export const MatchesContext = createContext<MatchesState | null>(null);
+const MatchesContext = createContext<MatchesState | null>(null);
 
 /** Shares one listener and one card request among all screens. */
 export function MatchesProvider({ children }: PropsWithChildren) {

@@ -1,7 +1,7 @@
 import { useCallController } from "../../context/CallContext";
 import { useScreenExit } from "../../hooks/useScreenExit";
 import type { ProfileTarget } from "../../types/navigation";
-import MatchMenu from "../safety/MatchMenu";
+import SafetyMenu from "../safety/SafetyMenu";
 
 interface CallSafetyMenuProps {
   target: ProfileTarget;
@@ -19,7 +19,7 @@ export default function CallSafetyMenu({ target, isLive, onClose }: CallSafetyMe
   }
 
   return (
-    <MatchMenu
+    <SafetyMenu
       target={target}
       description={isLive ? "Each of these ends the call. We won't tell them why." : undefined}
       onMatchEnded={handleMatchEnded}

@@ -9,7 +9,7 @@ import Button from "../kit/Button";
 import ConfirmSheet from "../kit/ConfirmSheet";
 import ListRow from "../kit/ListRow";
 import Sheet from "../kit/Sheet";
-import MatchMenu from "../safety/MatchMenu";
+import SafetyMenu from "../safety/SafetyMenu";
 
 interface ConversationMenuProps {
   match: MatchWithCard;
@@ -32,7 +32,7 @@ export default function ConversationMenu({ match, onMatchEnded, onClose }: Conve
   }
 
   if (match.card)
-    return <MatchMenu target={target} onMatchEnded={onMatchEnded} onClose={onClose} />;
+    return <SafetyMenu target={target} onMatchEnded={onMatchEnded} onClose={onClose} />;
   if (isConfirming) {
     return (
       <ConfirmSheet

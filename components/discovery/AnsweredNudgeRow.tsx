@@ -9,7 +9,7 @@ import Avatar from "../kit/Avatar";
 import IconButton from "../kit/IconButton";
 import Tag from "../kit/Tag";
 import Touchable from "../kit/Touchable";
-import MatchMenu from "../safety/MatchMenu";
+import SafetyMenu from "../safety/SafetyMenu";
 
 export default function AnsweredNudgeRow({ card, matchId }: AnsweredNudge) {
   const navigation = useNavigation();
@@ -48,7 +48,7 @@ export default function AnsweredNudgeRow({ card, matchId }: AnsweredNudge) {
         onPress={() => setIsMenuOpen(true)}
       />
       {isMenuOpen && (
-        <MatchMenu
+        <SafetyMenu
           target={{ profileId, displayName }}
           onMatchEnded={closeMenu}
           onClose={closeMenu}

@@ -4,7 +4,7 @@ import { DELETED_USER_NAME } from "../../constants/reportLabels";
 import type { PastMatch } from "../../domain/contract/reports";
 import { formatDate } from "../../util/formatting";
 import ListRow from "../kit/ListRow";
-import MatchMenu from "./MatchMenu";
+import SafetyMenu from "./SafetyMenu";
 
 /** Offers a block as well as a report, because a paused match would otherwise resume. */
 export default function PastMatchRow({ profileId, displayName, matchedAtMs }: PastMatch) {
@@ -22,7 +22,7 @@ export default function PastMatchRow({ profileId, displayName, matchedAtMs }: Pa
         description={`Matched on ${formatDate(matchedAtMs)}`}
         onPress={() => (isDeleted ? navigation.navigate("Report", target) : setIsMenuOpen(true))}
       />
-      {isMenuOpen && <MatchMenu target={target} onMatchEnded={closeMenu} onClose={closeMenu} />}
+      {isMenuOpen && <SafetyMenu target={target} onMatchEnded={closeMenu} onClose={closeMenu} />}
     </>
   );
 }

@@ -18,7 +18,7 @@ interface MatchMenuProps {
 }
 
 /** Block and Report with their confirmations, and Unmatch if `target` has a `matchId`. */
-export default function MatchMenu({
+export default function SafetyMenu({
   target,
   description,
   onMatchEnded,

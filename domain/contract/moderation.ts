@@ -12,12 +12,9 @@ import { REPORT_REASONS } from "../reports";
 import { createTextSchema, hasVisibleCharacter } from "../text";
 import { authContract } from "./auth";
 import { defineCallable, noInputSchema } from "./defineCallable";
-import { idSchema } from "./fields";
+import { idSchema, timeMsSchema } from "./fields";
 
-/** The latest time that a Firestore timestamp can hold. */
-const MAX_TIME_MS = Date.parse("9999-12-31T23:59:59Z");
-
-const timeCursorSchema = z.object({ timeMs: z.int().min(0).max(MAX_TIME_MS), id: idSchema });
+const timeCursorSchema = z.object({ timeMs: timeMsSchema, id: idSchema });
 const queueCursorSchema = timeCursorSchema.extend({ priority: z.int() });
 
 export type TimeCursor = z.output<typeof timeCursorSchema>;

@@ -1,10 +1,10 @@
 import * as z from "zod";
 import type { SignInToken } from "./auth";
 import { defineCallable, noInputSchema } from "./defineCallable";
+import { platformSchema } from "./fields";
 
 const MAX_FIELD_LENGTH = 16_384;
 
-const platformSchema = z.enum(["ios", "android", "web"]);
 export type PasskeyPlatform = z.output<typeof platformSchema>;
 
 export interface PasskeySummary {

@@ -4,7 +4,7 @@ import { MAX_PHOTOS_PER_PROFILE } from "../limits";
 import type { PhotoFinding } from "../photoFindings";
 import { MODERATOR_REJECT_REASONS, type PhotoStatus } from "../photos";
 import { defineCallable, noInputSchema } from "./defineCallable";
-import { idSchema } from "./fields";
+import { idSchema, timeMsSchema } from "./fields";
 
 /** The HTTP function that takes a photo's raw bytes. A callable would need base64. */
 export const UPLOAD_FUNCTION_NAME = "uploadPhoto";
@@ -13,11 +13,9 @@ export const UPLOAD_FUNCTION_NAME = "uploadPhoto";
 export const uploadParametersSchema = z.object({ profileId: idSchema, uploadId: idSchema });
 export type UploadParameters = z.output<typeof uploadParametersSchema>;
 
-const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
-
 const queueCursorSchema = z.object({
   id: idSchema,
-  createdAtMs: z.int().min(0).max(MAX_TIMESTAMP_MS),
+  createdAtMs: timeMsSchema,
 });
 export type PhotoQueueCursor = z.output<typeof queueCursorSchema>;
 

@@ -6,7 +6,7 @@ import { deleteMatchingData } from "../matches/deleteMatchingData";
 import { deleteNotificationData } from "../notifications/deleteNotificationData";
 import { deletePasskeyData } from "../passkeys/deletePasskeyData";
 import { deletePhotoData } from "../photos/deletePhotoData";
-import { deleteQueryResults } from "./deleteQueryResults";
+import { deleteQueryResults } from "../deleteQueryResults";
 
 type DeletionStep = (dependencies: Dependencies, user: UserDocument) => Promise<void>;
 

@@ -1,6 +1,6 @@
 import { getOtherProfileId } from "../../../domain/documents/match";
 import type { UserDocument } from "../../../domain/documents/user";
-import { deleteQueryResults } from "../accounts/deleteQueryResults";
+import { deleteQueryResults } from "../deleteQueryResults";
 import { getBlocks, getSeparations } from "../blocks/blockDocuments";
 import type { Dependencies } from "../dependencies";
 import { getBatches } from "../discovery/batchDocument";

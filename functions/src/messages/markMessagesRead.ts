@@ -1,6 +1,6 @@
-import { DaylitError } from "../../../domain/errors";
 import { requireActiveProfileId } from "../authorization";
 import { getTimestamp } from "../dependencies";
+import { readViewableMatch } from "../matches/readViewableMatch";
 import type { Handler } from "../serverModule";
 import { requireData } from "../transactions";
 import { queryUnreadMessages, refreshThreadSummary } from "./refreshThreadSummary";
@@ -12,8 +12,7 @@ export const markMessagesRead: Handler<"markMessagesRead"> = async (
 ) => {
   const { firestore, collections, clock } = dependencies;
   const profileId = requireActiveProfileId(caller);
-  const match = (await collections.matches.doc(matchId).get()).data();
-  if (!match?.viewerProfileIds.includes(profileId)) throw new DaylitError("match_unavailable");
+  const match = await readViewableMatch(dependencies, matchId, profileId);
 
   const lastShown = await collections.getMessages(matchId).doc(lastClientId).get();
   const unread = await queryUnreadMessages(collections, match, profileId)

@@ -1,16 +1,16 @@
 import { DaylitError } from "../../../domain/errors";
 import { getCooldownEndMs } from "../../../domain/modes";
-import { lockUser, requireActiveProfileId } from "../authorization";
+import { lockUser } from "../authorization";
 import { getTimestamp } from "../dependencies";
 import { prepareAvailabilityChange } from "../matches/prepareAvailabilityChange";
 import { buildEmptyProfile } from "../profiles/buildEmptyProfile";
+import { readActiveProfile } from "../profiles/readProfiles";
 import { writeProfile } from "../profiles/writeProfile";
 import type { Handler } from "../serverModule";
-import { requireData } from "../transactions";
 
 export const switchMode: Handler<"switchMode"> = (dependencies, caller, { mode }) =>
   dependencies.firestore.runTransaction(async (transaction) => {
-    const { collections, clock } = dependencies;
+    const { clock } = dependencies;
     const user = await lockUser(dependencies, transaction, caller.id);
     // A retry after a lost response succeeds instead of hitting the cooldown that it started.
     if (user.activeMode === mode) return;
@@ -18,8 +18,7 @@ export const switchMode: Handler<"switchMode"> = (dependencies, caller, { mode }
       throw new DaylitError("switch_cooldown");
     }
 
-    const currentReference = collections.profiles.doc(requireActiveProfileId(user));
-    const { position } = requireData(await transaction.get(currentReference), "profile_missing");
+    const { position } = await readActiveProfile(dependencies, user, transaction);
     const emptyProfile = buildEmptyProfile(user, mode, position);
     const profileId = user.profileIds[mode] ?? emptyProfile.id;
     const changes = {

@@ -1,5 +1,5 @@
 import type { UserDocument } from "../../../domain/documents/user";
-import { deleteQueryResults } from "../accounts/deleteQueryResults";
+import { deleteQueryResults } from "../deleteQueryResults";
 import type { Dependencies } from "../dependencies";
 import { getChallenges } from "./challenges";
 import { queryUserPasskeys } from "./passkeyDocument";

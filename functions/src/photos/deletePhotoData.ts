@@ -1,5 +1,5 @@
 import type { UserDocument } from "../../../domain/documents/user";
-import { deleteQueryResults } from "../accounts/deleteQueryResults";
+import { deleteQueryResults } from "../deleteQueryResults";
 import type { Dependencies } from "../dependencies";
 import { deleteUnusedFiles, scheduleFileCleanup } from "./fileCleanup";
 import { getPhotoHashes } from "./photoHashes";

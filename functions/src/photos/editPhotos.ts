@@ -2,11 +2,11 @@ import type { Transaction } from "firebase-admin/firestore";
 import type { ProfileDocument } from "../../../domain/documents/profile";
 import type { UserDocument } from "../../../domain/documents/user";
 import { DaylitError } from "../../../domain/errors";
-import { lockUser, requireActiveProfileId } from "../authorization";
+import { lockUser } from "../authorization";
 import type { Dependencies } from "../dependencies";
+import { readActiveProfile } from "../profiles/readProfiles";
 import { writeProfile } from "../profiles/writeProfile";
 import type { Handler } from "../serverModule";
-import { requireData } from "../transactions";
 import { deleteUnusedFiles, scheduleFileCleanup } from "./fileCleanup";
 
 async function lockActiveProfile(
@@ -15,8 +15,7 @@ async function lockActiveProfile(
   userId: string,
 ) {
   const user = await lockUser(dependencies, transaction, userId);
-  const reference = dependencies.collections.profiles.doc(requireActiveProfileId(user));
-  return { user, profile: requireData(await transaction.get(reference), "profile_missing") };
+  return { user, profile: await readActiveProfile(dependencies, user, transaction) };
 }
 
 function writePhotoOrder(

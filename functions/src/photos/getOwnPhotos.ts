@@ -1,20 +1,14 @@
 import { hasCopies } from "../../../domain/photos";
-import { requireActiveProfileId } from "../authorization";
 import { buildCardPhoto } from "../profiles/buildCard";
+import { readActiveProfile } from "../profiles/readProfiles";
 import type { Handler } from "../serverModule";
-import { requireData } from "../transactions";
 
 /** Returns the URLs of those `photoIds` that are checked photos of the caller's active profile. */
-export const getOwnPhotos: Handler<"getOwnPhotos"> = async (
-  { collections, mediaStore },
-  caller,
-  { photoIds },
-) => {
-  const snapshot = await collections.profiles.doc(requireActiveProfileId(caller)).get();
-  const { photos } = requireData(snapshot, "profile_missing");
+export const getOwnPhotos: Handler<"getOwnPhotos"> = async (dependencies, caller, { photoIds }) => {
+  const { photos } = await readActiveProfile(dependencies, caller);
   return Promise.all(
     photos
       .filter((photo) => hasCopies(photo) && photoIds.includes(photo.id))
-      .map((photo) => buildCardPhoto(mediaStore, photo.id)),
+      .map((photo) => buildCardPhoto(dependencies.mediaStore, photo.id)),
   );
 };

@@ -1,7 +1,7 @@
 import { DaylitError } from "../../../domain/errors";
 import { lockUser } from "../authorization";
 import type { Handler } from "../serverModule";
-import { requireData } from "../transactions";
+import { readActiveProfile } from "./readProfiles";
 import { writeProfile } from "./writeProfile";
 
 export const saveProfile: Handler<"saveProfile"> = (dependencies, caller, { profileId, details }) =>
@@ -9,7 +9,6 @@ export const saveProfile: Handler<"saveProfile"> = (dependencies, caller, { prof
     const user = await lockUser(dependencies, transaction, caller.id);
     if (profileId !== user.activeProfileId) throw new DaylitError("profile_missing");
 
-    const reference = dependencies.collections.profiles.doc(profileId);
-    const profile = requireData(await transaction.get(reference), "profile_missing");
+    const profile = await readActiveProfile(dependencies, user, transaction);
     writeProfile(dependencies, transaction, user, { ...profile, ...details, isComplete: true });
   });
