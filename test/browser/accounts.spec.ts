@@ -1,9 +1,11 @@
 import { DateTime } from "luxon";
 import { createMatchedPair } from "../support/messages";
+import { getIncorrectCode } from "../support/signIn";
 import { NOT_SENT_TEXT, openChat, sendText } from "./steps/chat";
-import { addVirtualAuthenticator, openSettingsRow, pressSheetButton } from "./steps/settings";
+import { clickSheetButton } from "./steps/controls";
+import { addVirtualAuthenticator } from "./steps/passkeys";
+import { openSettingsRow, signOut } from "./steps/settings";
 import { requestCode, signUp } from "./steps/signIn";
-import { signOut } from "./steps/signOut";
 import { expect, goOffline, goOnline, test } from "./support";
 
 const EMAIL = "new@daylit.test";
@@ -43,7 +45,7 @@ test("a member who mistypes the code can retry, and stays signed in after a rest
   const page = await openApp();
   const code = await requestCode(page, server, member.email);
 
-  await page.getByLabel("Sign-in code").pressSequentially(code === "000000" ? "000001" : "000000");
+  await page.getByLabel("Sign-in code").pressSequentially(getIncorrectCode(code));
   await expect(page.getByText("That code isn't right.")).toBeVisible();
   await page.getByLabel("Sign-in code").fill(`${code.slice(0, 3)} ${code.slice(3)}`);
   await expect(getDiscoverTab(page)).toBeVisible();
@@ -58,8 +60,8 @@ test("the offered passkey signs in, with a retry after a cancelled or offline at
 }) => {
   const page = await openAs(await server.createMember(), { showPrompts: true });
   const authenticator = await addVirtualAuthenticator(page);
-  await pressSheetButton(page, "Turn on notifications");
-  await pressSheetButton(page, "Add a passkey");
+  await clickSheetButton(page, "Turn on notifications");
+  await clickSheetButton(page, "Add a passkey");
   await expect(page.getByText("Passkey added.")).toBeVisible();
   await signOut(page);
 
@@ -84,7 +86,7 @@ test("a removed passkey is refused on Welcome", async ({ server, openAs }) => {
   await openSettingsRow(page, "Passkeys");
   await page.getByRole("button", { name: "Add a passkey" }).click();
   await page.getByRole("button", { name: "Remove the Web browser passkey" }).click();
-  await pressSheetButton(page, "Remove passkey");
+  await clickSheetButton(page, "Remove passkey");
   await expect(page.getByText("No passkeys yet")).toBeVisible();
   await page.getByRole("button", { name: "Back" }).click();
   await signOut(page);
@@ -101,7 +103,7 @@ test("unblocking empties the Blocked list", async ({ server, openAs }) => {
 
   await openSettingsRow(page, "Blocked people");
   await page.getByRole("button", { name: "Unblock Theo" }).click();
-  await pressSheetButton(page, "Unblock");
+  await clickSheetButton(page, "Unblock");
   await expect(page.getByText("Nobody is blocked")).toBeVisible();
 });
 
@@ -113,7 +115,7 @@ test("deleting the account returns to Welcome and clears the device", async ({
   const page = await openAs(member);
   await openSettingsRow(page, "Delete account");
   await page.getByRole("button", { name: "Delete my account" }).click();
-  await pressSheetButton(page, "Delete for good");
+  await clickSheetButton(page, "Delete for good");
 
   await expect(page.getByText("Your account has been deleted.")).toBeVisible();
   await expect(page.getByRole("button", { name: "E-mail me a code" })).toBeVisible();
@@ -135,6 +137,6 @@ test("signing out warns of an unsent message and then clears the device", async 
 
   await openSettingsRow(page, "Sign out");
   await expect(page.getByText("Signing out deletes 1 unsent message.")).toBeVisible();
-  await pressSheetButton(page, "Sign out anyway");
+  await clickSheetButton(page, "Sign out anyway");
   await expect.poll(() => readStorageKeys(page)).toEqual([]);
 });

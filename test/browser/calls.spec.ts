@@ -1,8 +1,9 @@
 import { getTimestamp } from "../../functions/src/dependencies";
 import { createCallPair } from "../support/calls";
-import { connectCall, connectLoopbackCall, openWithWebRtc, tapButton } from "./steps/calls";
+import { connectCall, connectLoopbackCall, openWithWebRtc } from "./steps/calls";
 import { buildCameraOptions, getLiveTrackKinds } from "./steps/camera";
-import { getTab, getThread, openChat } from "./steps/chat";
+import { getThread, openChat } from "./steps/chat";
+import { clickButton, getTab } from "./steps/controls";
 import { expect, test } from "./support";
 
 /** Returns the primary colour that fills the decoded remote video, if one does. */
@@ -47,12 +48,12 @@ test("two members hold a WebRTC call in which each decodes the other's video", a
   });
 
   await test.step("Mute silences the microphone", async () => {
-    await tapButton(maya, "Mute");
+    await clickButton(maya, "Mute");
     expect(await getLiveTrackKinds(maya)).toEqual(["muted audio", "video"]);
   });
 
   await test.step("End releases both cameras and deletes the signals", async () => {
-    await tapButton(theo, "End");
+    await clickButton(theo, "End");
     await expect(maya.getByRole("heading", { name: "Call ended" })).toBeVisible();
     expect(await getLiveTrackKinds(maya)).toEqual([]);
     expect(await getLiveTrackKinds(theo)).toEqual([]);
@@ -60,7 +61,7 @@ test("two members hold a WebRTC call in which each decodes the other's video", a
   });
 
   await test.step("the call shows in the thread", async () => {
-    await tapButton(maya, "Done");
+    await clickButton(maya, "Done");
     await expect(getThread(maya).getByText(/Video call/)).toBeVisible();
   });
 });
@@ -85,12 +86,12 @@ test("a denied microphone is explained, and the call can be joined once it is al
   const pair = await createCallPair(server);
   const page = await openCallee(openAs, pair, { permissions: ["camera"] });
   await pair.startCall();
-  await tapButton(page, "Accept");
+  await clickButton(page, "Accept");
   await expect(page.getByRole("heading", { name: "Allow your microphone" })).toBeVisible();
   await expect(page.getByRole("button", { name: "Open Settings" })).toBeVisible();
 
   await page.context().grantPermissions(["microphone"]);
-  await tapButton(page, "Try again");
+  await clickButton(page, "Try again");
   await expect.poll(pair.readCallStates).toEqual(["active"]);
 });
 
@@ -99,9 +100,9 @@ test("blocking during a call ends it and releases the camera", async ({ server, 
   const page = await openCallee(openAs, pair);
   await connectLoopbackCall(page, server, pair);
 
-  await tapButton(page, "Block or report");
-  await tapButton(page, "Block");
-  await tapButton(page.getByRole("dialog", { name: "Block Maya?" }), "Block");
+  await clickButton(page, "Block or report");
+  await clickButton(page, "Block");
+  await clickButton(page.getByRole("dialog", { name: "Block Maya?" }), "Block");
 
   await expect(getTab(page, "Matches")).toBeVisible();
   expect(await pair.readCallStates()).toEqual(["ended"]);
@@ -116,7 +117,7 @@ test("someone who unmatches during a call can still be reported", async ({ serve
   await server.callAs(pair.caller, "unmatch", { matchId: pair.matchId });
 
   await expect(page.getByRole("heading", { name: "Call ended" })).toBeVisible();
-  await tapButton(page, "Block or report");
-  await tapButton(page, "Report");
+  await clickButton(page, "Block or report");
+  await clickButton(page, "Report");
   await expect(page.getByRole("button", { name: "Send report" })).toBeVisible();
 });

@@ -4,11 +4,11 @@ import {
   expectBubbles,
   getMatchRow,
   getMessageInput,
-  getTab,
   getThread,
   openChat,
   sendText,
 } from "./steps/chat";
+import { clickButton, openTab } from "./steps/controls";
 import { expect, test } from "./support";
 
 test("Acceptance 5: a Nudge back makes one match in which both can send a message", async ({
@@ -20,13 +20,13 @@ test("Acceptance 5: a Nudge back makes one match in which both can send a messag
   await server.callAs(maya, "buildBatch");
   await server.callAs(maya, "nudge", { profileId: theo.profileId });
   const [mayaPage, theoPage] = await Promise.all([openAs(maya), openAs(theo)]);
-  await getTab(mayaPage, "Matches").click();
+  await openTab(mayaPage, "Matches");
 
   await theoPage.getByRole("button", { name: /Maya, \d+/ }).click();
   await theoPage.getByRole("button", { name: "Nudge · 5 left" }).click();
-  await theoPage.getByRole("button", { name: "Say hello", exact: true }).click();
+  await clickButton(theoPage, "Say hello");
   await sendText(theoPage, "Hello <b>Maya</b> 👋");
-  await mayaPage.getByRole("button", { name: "Say hello", exact: true }).click();
+  await clickButton(mayaPage, "Say hello");
   await expect(getThread(theoPage).getByText(/\d\d:\d\d · Read/)).toBeVisible();
   await sendText(mayaPage, "Hello Theo");
 
@@ -36,7 +36,7 @@ test("Acceptance 5: a Nudge back makes one match in which both can send a messag
   ]) {
     await expectBubbles(page, ["Hello <b>Maya</b> 👋", "Hello Theo"]);
     await page.getByRole("button", { name: "Back" }).click();
-    await getTab(page, "Matches").click();
+    await openTab(page, "Matches");
     await expect(getMatchRow(page, otherName)).toHaveText([/Hello Theo/]);
   }
   expect((await server.collections.matches.get()).size).toBe(1);

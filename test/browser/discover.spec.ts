@@ -1,5 +1,6 @@
 import { FUNCTIONS_URL } from "../../dev/addresses";
-import { createMembers, getCards, nudgeAs, openTab } from "./steps/discover";
+import { openTab } from "./steps/controls";
+import { createMembers, getCards, nudgeAs } from "./steps/discover";
 import { expect, goOffline, goOnline, test } from "./support";
 
 test("Acceptance 4: a sixth Nudge is disabled in the app and refused by the server", async ({

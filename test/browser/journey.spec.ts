@@ -1,5 +1,6 @@
 import { createEmailAddress } from "../support/members";
-import { nudgeFromDiscover, openTab } from "./steps/discover";
+import { openTab } from "./steps/controls";
+import { nudgeFromDiscover } from "./steps/discover";
 import { completeOnboarding, declinePrompts } from "./steps/onboarding";
 import { signUp } from "./steps/signIn";
 import { drawPictures, expect, test } from "./support";

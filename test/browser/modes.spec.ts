@@ -1,4 +1,5 @@
-import { getCards, openTab } from "./steps/discover";
+import { openTab } from "./steps/controls";
+import { getCards } from "./steps/discover";
 import { fillProfile } from "./steps/onboarding";
 import { choosePhotos } from "./steps/photos";
 import { drawPictures, expect, test } from "./support";

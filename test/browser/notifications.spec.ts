@@ -1,6 +1,7 @@
 import { createMatchedPair, insertMessage } from "../support/messages";
-import { expectBubbles, getMatchRow, getTab, openChat, setVisibility } from "./steps/chat";
-import { signOut } from "./steps/signOut";
+import { expectBubbles, getMatchRow, openChat, setVisibility } from "./steps/chat";
+import { getTab, openTab } from "./steps/controls";
+import { signOut } from "./steps/settings";
 import { expect, test } from "./support";
 
 async function countTokens(server, { userId }) {
@@ -66,7 +67,7 @@ test("a device is registered from the permission prompt until sign-out", async (
 test("toggles changed in quick succession are all saved", async ({ server, openAs }) => {
   const maya = await server.createMember();
   const page = await openAs(maya);
-  await getTab(page, "Settings").click();
+  await openTab(page, "Settings");
   await page.getByRole("switch", { name: "Messages" }).click();
   await page.getByText("Calls", { exact: true }).click();
 

@@ -2,15 +2,15 @@ import { createMatchedPair, readBodies } from "../support/messages";
 import {
   expectBubbles,
   getMessageInput,
-  getTab,
   getThread,
   NOT_SENT_TEXT,
   openChat,
   sendText,
   UNAVAILABLE_TEXT,
 } from "./steps/chat";
+import { clickButton, openTab } from "./steps/controls";
+import { signOut } from "./steps/settings";
 import { signInWithCode } from "./steps/signIn";
-import { signOut } from "./steps/signOut";
 import { expect, goOffline, goOnline, test } from "./support";
 
 const COMMIT_URL = /documents:commit/;
@@ -46,7 +46,7 @@ test("Acceptance 10: a block ends the match, fails waiting messages and hides bo
   await theoPage.getByRole("button", { name: "Back to Matches" }).click();
   await expect(theoPage.getByText("No matches yet")).toBeVisible();
   for (const page of [mayaPage, theoPage]) {
-    await getTab(page, "Discover").click();
+    await openTab(page, "Discover");
     await expect(page.getByText(/No one nearby yet|That's everyone for today/)).toBeVisible();
     await expect(page.getByRole("button", { name: /Maya|Theo/ })).toHaveCount(0);
   }
@@ -135,7 +135,7 @@ test("a message queued for a deleted account offers no retry and is removed with
   await expect(getThread(page).getByText(UNAVAILABLE_TEXT)).toBeVisible();
   await page.getByRole("button", { name: "More options" }).click();
   await page.getByRole("button", { name: "Remove conversation" }).click();
-  await page.getByRole("button", { name: "Remove", exact: true }).click();
+  await clickButton(page, "Remove");
 
   await expect(page.getByText("No matches yet")).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Unsent");

@@ -5,6 +5,7 @@ import { MAX_PHOTO_BYTES } from "../../domain/limits";
 import { getOriginalPath } from "../../functions/src/photos/photoPaths";
 import { readMedia } from "../../functions/src/photos/readMedia";
 import { setPhotoFields } from "../support/photos";
+import { clickButton } from "./steps/controls";
 import {
   choosePhotos,
   getPhotoTile,
@@ -51,7 +52,7 @@ test("Acceptance 3: a moderator approves a photo scored 0.5 and its profile beco
   await expect(getPhotoTile(page, 1, "Checking")).toBeVisible();
 
   const moderatorPage = await openPhotoQueue(server, openAs);
-  await moderatorPage.getByRole("button", { name: "Approve", exact: true }).click();
+  await clickButton(moderatorPage, "Approve");
   await expect(moderatorPage.getByText("No photos waiting")).toBeVisible();
 
   await expect(getPhotoTile(page, 1, "Approved")).toBeVisible();
@@ -116,7 +117,7 @@ test("removing the last approved photo warns that the profile will be hidden", a
   const { member, page } = await openEditorAsTheo(server, openAs, 1);
   await page.getByRole("button", { name: "Remove photo 1" }).click();
   await expect(page.getByText("Your profile will be hidden")).toBeVisible();
-  await page.getByRole("button", { name: "Remove", exact: true }).click();
+  await clickButton(page, "Remove");
 
   await expect.poll(() => server.readProfile(member)).toMatchObject({ photos: [], visible: false });
 });
@@ -125,7 +126,7 @@ test("a moderator rejects a photo with a reason", async ({ server, openAs }) => 
   const member = await server.createMember();
   await setPhotoFields(server, member, [IN_REVIEW]);
   const moderatorPage = await openPhotoQueue(server, openAs);
-  await moderatorPage.getByRole("button", { name: "Reject", exact: true }).click();
+  await clickButton(moderatorPage, "Reject");
   await moderatorPage.getByRole("radio", { name: "Filtered or retouched" }).click();
   await moderatorPage.getByRole("button", { name: "Reject photo" }).click();
 
@@ -144,7 +145,7 @@ test("a moderator skips past a page and returns to the oldest photo", async ({
     await page.getByRole("button", { name: "Skip" }).click();
   }
   await page.getByRole("button", { name: "Back to the oldest" }).click();
-  await page.getByRole("button", { name: "Approve", exact: true }).click();
+  await clickButton(page, "Approve");
 
   await expect(page.getByRole("tab", { name: /^Photos\D+5/ })).toBeVisible();
 });

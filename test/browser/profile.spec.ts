@@ -1,4 +1,4 @@
-import { openTab } from "./steps/discover";
+import { openTab } from "./steps/controls";
 import { chooseMode, fillProfile } from "./steps/onboarding";
 import { expect, test } from "./support";
 

@@ -7,8 +7,9 @@ import {
   readReports,
   sanctionMember,
 } from "../support/moderation";
+import { clickButton, openTab } from "./steps/controls";
+import { openReportFromChat } from "./steps/safety";
 import { expect, goOffline, goOnline, test } from "./support";
-import { clickButton, openReportFromChat } from "./support/safety";
 
 test("Acceptance 12: a submitted report is listed as open with its attached messages", async ({
   server,
@@ -119,7 +120,7 @@ test("a suspended member's report of a past match keeps its notes through a fail
 test("a newly granted role opens the console without a new sign-in", async ({ server, openAs }) => {
   const member = await server.createMember();
   const page = await openAs(member);
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await setRole(server, member.email, "moderator");
   await clickButton(page, /Moderat/);
 

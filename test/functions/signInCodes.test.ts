@@ -8,15 +8,19 @@ import {
   VISITOR_LIMIT,
 } from "../../functions/src/auth/sendSignInCode";
 import { test } from "../support/backendTest";
-import { getTokenUserId, requestCode, verifyAddress, verifyCode } from "../support/signIn";
+import {
+  getIncorrectCode,
+  getTokenUserId,
+  requestCode,
+  verifyAddress,
+  verifyCode,
+} from "../support/signIn";
 import { findPathsContaining, readStoredData } from "../support/storedData";
 
 vi.mock("firebase-functions/logger");
 
 const EMAIL = "maya@daylit.test";
 const IP_ADDRESS = "192.0.2.1";
-
-const getIncorrectCode = (code) => (code === "000000" ? "000001" : "000000");
 
 /** Verifies `code` and returns the status, or the error code of a refusal. */
 function getOutcome(backend, code) {

@@ -9,9 +9,9 @@ import { contract } from "../../domain/contract";
 import { SECRET_NAMES } from "../../functions/settings";
 import { getCopyPath } from "../../functions/src/photos/photoPaths";
 import { uploadPhoto } from "../../functions/src/photos/uploadPhoto";
-import { drawPictures } from "../browser/support/pictures";
 import { test } from "../support/backendTest";
 import { EXAMPLE_SETTINGS } from "../support/exampleSettings";
+import { drawPictures } from "../support/portraits";
 import { evaluateInCopy, installFunctionsCopy } from "./functionsCopy";
 
 const IMAGE_LIBRARY_PATTERN = /sharp|heic|heif|exifreader|c2pa|tensorflow|vladmandic/;

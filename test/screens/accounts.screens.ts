@@ -1,22 +1,23 @@
 import { ADDRESS_BURST_LIMIT } from "../../functions/src/auth/sendSignInCode";
 import { openChat, sendText } from "../browser/steps/chat";
-import {
-  addVirtualAuthenticator,
-  openSettingsRow,
-  pressSheetButton,
-} from "../browser/steps/settings";
+import { clickSheetButton, openTab } from "../browser/steps/controls";
+import { addVirtualAuthenticator } from "../browser/steps/passkeys";
+import { openSettingsRow } from "../browser/steps/settings";
 import { requestCode, submitAgeAndTerms } from "../browser/steps/signIn";
-import { captureScreen, expect, goOffline, goOnline, test } from "../browser/support";
+import {
+  captureScreen,
+  captureWithText,
+  expect,
+  goOffline,
+  goOnline,
+  test,
+} from "../browser/support";
 import { createMatchedPair } from "../support/messages";
+import { getIncorrectCode } from "../support/signIn";
 
 const ALL_SIZES = { allSizes: true };
 
 const pressButton = (page, name) => page.getByRole("button", { name }).click();
-
-async function captureWithText(page, text, name, options) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name, options);
-}
 
 test("sign-in", async ({ server, openApp }) => {
   const page = await openApp();
@@ -32,7 +33,7 @@ test("sign-in", async ({ server, openApp }) => {
   const codeField = page.getByLabel("Sign-in code");
   await codeField.fill("042");
   await captureScreen(page, "code-entry", ALL_SIZES);
-  await codeField.fill(code === "000000" ? "000001" : "000000");
+  await codeField.fill(getIncorrectCode(code));
   await captureWithText(page, "That code isn't right.", "code-entry-incorrect");
 
   await codeField.fill(code);
@@ -45,7 +46,7 @@ test("sign-in", async ({ server, openApp }) => {
 
 test("settings", async ({ server, openAs }) => {
   const page = await openAs(await server.createMember());
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await captureWithText(page, "New matches", "settings", ALL_SIZES);
 
   for (const [row, heading, name] of [
@@ -60,20 +61,20 @@ test("settings", async ({ server, openAs }) => {
 
   await pressButton(page, "Sign out");
   await captureWithText(page, "Sign out?", "sign-out");
-  await pressSheetButton(page, "Cancel");
+  await clickSheetButton(page, "Cancel");
 
   await pressButton(page, "Delete account");
   await captureWithText(page, "Before you go", "delete-account", ALL_SIZES);
   await pressButton(page, "Delete my account");
   await goOffline(page);
-  await pressSheetButton(page, "Delete for good");
+  await clickSheetButton(page, "Delete for good");
   await captureWithText(page, "We can't reach Daylit.", "delete-account-offline");
 });
 
 test("blocked people", async ({ server, openAs }) => {
   const member = await server.createMember();
   const page = await openAs(member);
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await goOffline(page);
   await pressButton(page, "Blocked people");
   await captureWithText(page, "No connection", "blocked-offline");
@@ -135,9 +136,9 @@ test("sign-up at the code limit, with an expired ticket", async ({ server, openA
 test("the passkey offer and the sign-out warnings", async ({ server, openAs }) => {
   const { maya } = await createMatchedPair(server);
   const page = await openAs(maya, { showPrompts: true });
-  await pressSheetButton(page, "Turn on notifications");
+  await clickSheetButton(page, "Turn on notifications");
   await captureWithText(page, "Skip the code next time", "passkey-offer");
-  await pressSheetButton(page, "Not now");
+  await clickSheetButton(page, "Not now");
 
   await openChat(page, "Theo");
   await goOffline(page);

@@ -1,11 +1,7 @@
-import {
-  connectCall,
-  connectLoopbackCall,
-  openWithWebRtc,
-  tapButton,
-} from "../browser/steps/calls";
+import { connectCall, connectLoopbackCall, openWithWebRtc } from "../browser/steps/calls";
 import { buildCameraOptions } from "../browser/steps/camera";
 import { openChat } from "../browser/steps/chat";
+import { clickButton } from "../browser/steps/controls";
 import { captureScreen, drawPictures, expect, goOffline, test } from "../browser/support";
 import { createCallPair } from "../support/calls";
 
@@ -27,23 +23,23 @@ test("a call from ringing to its end", async ({ server, openAs }) => {
   const theo = await openWithWebRtc(openAs, callee, await buildPortraitCameraOptions("Theo"));
   await openChat(maya, "Theo");
 
-  await tapButton(maya, "Video call");
+  await clickButton(maya, "Video call");
   await captureWhenVisible(maya, "Calling…", "call-outgoing");
   await captureWhenVisible(theo, "Incoming video call", "call-incoming");
-  await tapButton(theo, "Decline");
+  await clickButton(theo, "Decline");
   await captureWhenVisible(maya, "No answer", "call-unanswered");
-  await tapButton(maya, "Done");
+  await clickButton(maya, "Done");
 
   await connectCall(maya, theo);
   await expect(maya.getByRole("timer")).not.toHaveText(/00:0[01]/);
   await captureScreen(maya, "call-connected", { allSizes: true });
-  await tapButton(theo, "Mute");
+  await clickButton(theo, "Mute");
   await captureWhenVisible(theo, "Unmute", "call-muted");
-  await tapButton(theo, "Block or report");
+  await clickButton(theo, "Block or report");
   await captureWhenVisible(theo, "Report", "call-safety-menu");
-  await tapButton(theo, "Report");
+  await clickButton(theo, "Report");
   await captureWhenVisible(maya, "Call ended", "call-ended", { allSizes: true });
-  await tapButton(maya, "Done");
+  await clickButton(maya, "Done");
 
   await connectCall(maya, theo);
   await theo.close();
@@ -56,29 +52,29 @@ test("calls that cannot start", async ({ server, openAs }) => {
   const cameraOptions = await buildPortraitCameraOptions("Maya");
   const page = await openAs(pair.caller, { ...cameraOptions, permissions: [] });
   await openChat(page, "Theo");
-  await tapButton(page, "Video call");
+  await clickButton(page, "Video call");
   await captureWhenVisible(page, "Open Settings", "call-permission-denied", { allSizes: true });
 
   await page.context().grantPermissions(cameraOptions.permissions);
   await pair.connectCall();
-  await tapButton(page, "Try again");
+  await clickButton(page, "Try again");
   await captureWhenVisible(page, "End it and call", "call-on-another-phone");
 
-  await tapButton(page, "End it and call");
+  await clickButton(page, "End it and call");
   await expect(page.getByText("Calling…")).toBeVisible();
   await pair.startCall(pair.callee);
   await captureWhenVisible(page, "Connecting…", "call-connecting");
   await captureWhenVisible(page, "The call didn't connect", "call-not-connected");
 
   await goOffline(page);
-  await tapButton(page, "Try again");
+  await clickButton(page, "Try again");
   await captureWhenVisible(page, "The call didn't start", "call-offline");
 
   await page.evaluate(() => {
     const error = new DOMException("Device in use", "NotReadableError");
     navigator.mediaDevices.getUserMedia = () => Promise.reject(error);
   });
-  await tapButton(page, "Try again");
+  await clickButton(page, "Try again");
   await captureWhenVisible(page, "Your camera didn't start", "call-camera-unavailable");
 });
 

@@ -2,12 +2,12 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/time";
 import {
   getMatchRow,
   getMessageInput,
-  getTab,
   NOT_SENT_TEXT,
   openChat,
   sendText,
   UNAVAILABLE_TEXT,
 } from "../browser/steps/chat";
+import { openTab } from "../browser/steps/controls";
 import { captureScreen, expect, goOffline, test } from "../browser/support";
 import { createMatchedPair, insertMessage } from "../support/messages";
 
@@ -44,7 +44,7 @@ test("Matches and Chat", async ({ server, openAs }) => {
   const page = await openAs(maya);
   const goBack = () => page.getByRole("button", { name: "Back" }).click();
 
-  await getTab(page, "Matches").click();
+  await openTab(page, "Matches");
   await expect(getMatchRow(page, "Deleted user")).toContainText("Lovely to meet you");
   await captureScreen(page, "matches", { allSizes: true });
 
@@ -96,7 +96,7 @@ test("Matches loading and failing", async ({ server, openAs }) => {
   const page = await openAs(maya, {
     beforeLoad: (newPage) => newPage.route(/listMatchCards/, (route) => heldRoutes.push(route)),
   });
-  await getTab(page, "Matches").click();
+  await openTab(page, "Matches");
   await expect.poll(() => heldRoutes).toHaveLength(1);
   await captureScreen(page, "matches-loading");
 
@@ -111,7 +111,7 @@ test("notification prompt and toggles", async ({ server, openAs }) => {
   await captureScreen(page, "notifications-prompt", { allSizes: true });
 
   const settingsPage = await openAs(await server.createMember());
-  await getTab(settingsPage, "Settings").click();
+  await openTab(settingsPage, "Settings");
   await settingsPage.getByRole("switch", { name: "Calls" }).click();
   await captureScreen(settingsPage, "notifications-toggles");
 });

@@ -1,4 +1,5 @@
-import { createMembers, getCards, nudgeAs, openTab } from "../browser/steps/discover";
+import { openTab } from "../browser/steps/controls";
+import { createMembers, getCards, nudgeAs } from "../browser/steps/discover";
 import { captureScreen, drawPictures, expect, goOffline, test } from "../browser/support";
 
 test("Discover to a match", async ({ server, openAs }) => {

@@ -1,3 +1,4 @@
+import { clickButton } from "../browser/steps/controls";
 import {
   choosePhotos,
   getPhotoTile,
@@ -21,7 +22,7 @@ const IN_REVIEW = {
 };
 
 async function captureSheet(page, buttonName, screenName) {
-  await page.getByRole("button", { name: buttonName, exact: true }).click();
+  await clickButton(page, buttonName);
   await expect(page.getByRole("button", { name: /^(Cancel|Keep it)$/ })).toBeInViewport({
     ratio: 1,
   });
@@ -85,7 +86,7 @@ test("photo queue: review", async ({ server, openAs }) => {
   await captureSheet(page, "Reject", "photo-queue-reject");
 
   await page.getByRole("button", { name: "Zoom in on the photo" }).click();
-  await page.getByRole("button", { name: "Zoom in", exact: true }).click();
+  await clickButton(page, "Zoom in");
   await captureScreen(page, "photo-queue-zoom");
   await page.getByRole("button", { name: "Close" }).click();
 

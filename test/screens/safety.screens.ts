@@ -1,19 +1,23 @@
 import { Timestamp } from "firebase-admin/firestore";
 import { HOUR_MS } from "../../domain/time";
 import { getReports } from "../../functions/src/reports/reportDocuments";
-import { captureScreen, drawPictures, expect, goOffline, goOnline, test } from "../browser/support";
-import { clickButton, openReportFromChat } from "../browser/support/safety";
+import { clickButton, openTab } from "../browser/steps/controls";
+import { openReportFromChat } from "../browser/steps/safety";
+import {
+  captureScreen,
+  captureWithText,
+  drawPictures,
+  expect,
+  goOffline,
+  goOnline,
+  test,
+} from "../browser/support";
 import { createMatchedPair } from "../support/messages";
 import { decideCase, fileReport, insertThread, sanctionMember } from "../support/moderation";
 
 const ALL_SIZES = { allSizes: true };
 const MODERATOR = { role: "moderator", email: "rui@daylit.test" };
 const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen 🌻🌻";
-
-async function captureWithText(page, text, name, options = {}) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, `safety-${name}`, options);
-}
 
 async function createConversation(server) {
   const maya = await server.createMember({ displayName: "Maya" });
@@ -55,49 +59,49 @@ async function createQueue(server, moderator) {
 test("report form", async ({ server, openAs }) => {
   const page = await openAs((await createConversation(server)).maya);
   await openReportFromChat(page, "Theo");
-  await captureWithText(page, "What happened?", "report", ALL_SIZES);
+  await captureWithText(page, "What happened?", "safety-report", ALL_SIZES);
   await clickButton(page, "Send report");
-  await captureWithText(page, "Choose the reason", "report-invalid");
+  await captureWithText(page, "Choose the reason", "safety-report-invalid");
   await page.getByRole("radio", { name: "Scam" }).click();
   await page.getByLabel("Notes (optional)").fill("He asked for money a day after we matched.");
   await page.getByRole("listitem").last().scrollIntoViewIfNeeded();
-  await captureWithText(page, "Messages we'll attach", "report-preview");
+  await captureWithText(page, "Messages we'll attach", "safety-report-preview");
   await clickButton(page, "Send report");
-  await captureWithText(page, "Thank you", "report-sent", ALL_SIZES);
+  await captureWithText(page, "Thank you", "safety-report-sent", ALL_SIZES);
   await clickButton(page, "Block them too");
-  await captureWithText(page, "Block Theo?", "report-block");
+  await captureWithText(page, "Block Theo?", "safety-report-block");
 });
 
 test("past matches", async ({ server, openAs }) => {
   const { maya, theo, matchId } = await createMatchedPair(server);
   const page = await openAs(maya);
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await goOffline(page);
   await clickButton(page, "Report a past match");
-  await captureWithText(page, "No connection", "past-offline");
+  await captureWithText(page, "No connection", "safety-past-offline");
   await goOnline(page);
   await clickButton(page, "Try again");
-  await captureWithText(page, "No past matches", "past-empty");
+  await captureWithText(page, "No past matches", "safety-past-empty");
 
   await clickButton(page, "Back");
   const longNamed = await server.createMember({ displayName: LONG_NAME });
   await server.callAs(theo, "unmatch", { matchId });
   await server.callAs(longNamed, "unmatch", { matchId: await server.createMatch(maya, longNamed) });
   await clickButton(page, "Report a past match");
-  await captureWithText(page, "Matched on", "past", ALL_SIZES);
+  await captureWithText(page, "Matched on", "safety-past", ALL_SIZES);
 });
 
 test("notices", async ({ server, openAs }) => {
   const { maya, theo } = await createMatchedPair(server);
   await sanctionMember(server, theo, { action: "warn", reason: "scam" });
   const page = await openAs(theo);
-  await captureWithText(page, "received a warning", "notice-warning", ALL_SIZES);
+  await captureWithText(page, "received a warning", "safety-notice-warning", ALL_SIZES);
   await fileReport(server, maya, theo, { reason: "underage" });
-  await captureWithText(page, "under review", "notice-hold");
+  await captureWithText(page, "under review", "safety-notice-hold");
   await sanctionMember(server, theo, { action: "suspend", dayCount: 7 });
-  await captureWithText(page, "is suspended", "notice-suspension", ALL_SIZES);
+  await captureWithText(page, "is suspended", "safety-notice-suspension", ALL_SIZES);
   await sanctionMember(server, theo, { action: "ban", reason: "fake_photos" });
-  await captureWithText(page, "is banned", "notice-ban");
+  await captureWithText(page, "is banned", "safety-notice-ban");
 });
 
 test("console queue", async ({ server, openAs }) => {
@@ -107,23 +111,23 @@ test("console queue", async ({ server, openAs }) => {
     beforeLoad: (newPage) =>
       newPage.route("**/listReports", (route) => pendingRoutes.push(route), { times: 1 }),
   });
-  await captureWithText(page, "Reports · 0", "queue-loading");
+  await captureWithText(page, "Reports · 0", "safety-queue-loading");
   await pendingRoutes[0].abort();
-  await captureWithText(page, "No connection", "queue-error");
+  await captureWithText(page, "No connection", "safety-queue-error");
   await clickButton(page, "Try again");
-  await captureWithText(page, "No open reports", "queue-empty");
+  await captureWithText(page, "No open reports", "safety-queue-empty");
 
   await clickButton(page, "More");
   await clickButton(page, "Recent decisions");
-  await captureWithText(page, "No decisions yet", "decisions-empty");
+  await captureWithText(page, "No decisions yet", "safety-decisions-empty");
 
   await createQueue(server, moderator);
   await clickButton(page, "Back");
-  await captureWithText(page, "Waiting 5 hours", "queue", ALL_SIZES);
+  await captureWithText(page, "Waiting 5 hours", "safety-queue", ALL_SIZES);
   await clickButton(page, "More");
-  await captureWithText(page, "Set up a dating profile", "console-menu");
+  await captureWithText(page, "Set up a dating profile", "safety-console-menu");
   await clickButton(page, "Recent decisions");
-  await captureWithText(page, "Report dismissed", "decisions", ALL_SIZES);
+  await captureWithText(page, "Report dismissed", "safety-decisions", ALL_SIZES);
 });
 
 test("console case", async ({ server, openAs }) => {
@@ -131,26 +135,26 @@ test("console case", async ({ server, openAs }) => {
   await createQueue(server, moderator);
   const page = await openAs(moderator);
   await clickButton(page, /Maximiliana/);
-  await captureWithText(page, "Report 1 of 2", "case-repeated", ALL_SIZES);
+  await captureWithText(page, "Report 1 of 2", "safety-case-repeated", ALL_SIZES);
   await clickButton(page, "Read the next report");
   await clickButton(page, "Dismiss");
   await clickButton(page, "Dismiss report");
-  await captureWithText(page, "Say why", "case-dismiss");
+  await captureWithText(page, "Say why", "safety-case-dismiss");
   await clickButton(page, "Cancel");
   await clickButton(page, "Back");
 
   await clickButton(page, /Theo/);
-  await captureWithText(page, "Attached messages", "case", ALL_SIZES);
+  await captureWithText(page, "Attached messages", "safety-case", ALL_SIZES);
   await page.getByRole("link", { name: "Take down" }).first().click();
   await page.getByRole("radio", { name: "Someone else's photo" }).click();
   await captureScreen(page, "safety-case-take-down");
   await clickButton(page, /^Take down/);
   await expect(page.getByText("Removed", { exact: true })).toBeVisible();
   await page.getByRole("button", { name: /Dismissed/ }).scrollIntoViewIfNeeded();
-  await captureWithText(page, "Their record", "case-records");
+  await captureWithText(page, "Their record", "safety-case-records");
   await clickButton(page, "Take action");
   await page.getByRole("radio", { name: "Suspend" }).click();
-  await captureWithText(page, "7 days", "case-suspend", ALL_SIZES);
+  await captureWithText(page, "7 days", "safety-case-suspend", ALL_SIZES);
 });
 
 test("console appeal", async ({ server, openAs }) => {
@@ -161,7 +165,7 @@ test("console appeal", async ({ server, openAs }) => {
   await clickButton(page, "Look up an appeal");
   await page.getByLabel("Their e-mail address").fill(member.email);
   await clickButton(page, "Search");
-  await captureWithText(page, "Banned", "appeal");
+  await captureWithText(page, "Banned", "safety-appeal");
   await clickButton(page, /Banned/);
-  await captureWithText(page, "Lift ban", "case-decided");
+  await captureWithText(page, "Lift ban", "safety-case-decided");
 });

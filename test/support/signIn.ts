@@ -6,6 +6,10 @@ export async function requestCode(backend, email, ipAddress) {
   return findSignInCode(backend.sentMail.at(-1));
 }
 
+export function getIncorrectCode(code) {
+  return code === "000000" ? "000001" : "000000";
+}
+
 export function verifyCode(backend, email, code) {
   return backend.callAs(null, "verifySignInCode", { email, code });
 }

@@ -1,9 +1,5 @@
 import { expect } from "../support";
-import { getTab } from "./chat";
-
-export function tapButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
+import { clickButton, getTab } from "./controls";
 
 /** Opens the app as `member` with the WebRTC adapter in place of the loopback stand-in. */
 export function openWithWebRtc(openAs, member, options) {
@@ -16,8 +12,8 @@ export function openWithWebRtc(openAs, member, options) {
 
 /** Calls from the open chat on `callerPage`, and waits until both sides are connected. */
 export async function connectCall(callerPage, calleePage) {
-  await tapButton(callerPage, "Video call");
-  await tapButton(calleePage, "Accept");
+  await clickButton(callerPage, "Video call");
+  await clickButton(calleePage, "Accept");
   await expect(callerPage.getByRole("timer")).toBeVisible();
   await expect(calleePage.getByRole("timer")).toBeVisible();
 }
@@ -26,7 +22,7 @@ export async function connectCall(callerPage, calleePage) {
 export async function connectLoopbackCall(page, server, pair) {
   await expect(getTab(page, "Matches")).toBeVisible();
   const reference = await pair.startCall();
-  await tapButton(page, "Accept");
+  await clickButton(page, "Accept");
   const signals = server.collections.getSignals(reference.matchId, reference.callId);
   await expect.poll(() => pair.readSignals(reference)).toHaveLength(1);
   const [signal] = await pair.readSignals(reference);

@@ -1,11 +1,10 @@
 import { expect } from "../support";
+import { clickButton, openTab } from "./controls";
+
+export { getTab } from "./controls";
 
 export const NOT_SENT_TEXT = "Not sent – tap to retry";
 export const UNAVAILABLE_TEXT = "This conversation is no longer available";
-
-export function getTab(page, name) {
-  return page.getByRole("tab", { name: new RegExp(`^${name}`) });
-}
 
 export function getMatchRow(page, displayName) {
   return page.getByRole("button", { name: new RegExp(`^${displayName}, `) });
@@ -20,7 +19,7 @@ export function getThread(page) {
 }
 
 export async function openChat(page, displayName) {
-  await getTab(page, "Matches").click();
+  await openTab(page, "Matches");
   await getMatchRow(page, displayName).click();
   await expect(getThread(page)).toBeVisible();
   await expect(
@@ -30,7 +29,7 @@ export async function openChat(page, displayName) {
 
 export async function sendText(page, text) {
   await getMessageInput(page).fill(text);
-  await page.getByRole("button", { name: "Send", exact: true }).click();
+  await clickButton(page, "Send");
 }
 
 /** `expectedBodies` is oldest first. The list is inverted, so its document order is the reverse. */

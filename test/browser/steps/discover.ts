@@ -1,7 +1,3 @@
-export function openTab(page, name) {
-  return page.getByRole("tab", { name }).click();
-}
-
 /** Locates the cards in Discover: all of them, or the one of `displayName`. */
 export function getCards(page, displayName = "") {
   return page.getByRole("button", { name: new RegExp(`^${displayName}.*Photo checked$`) });

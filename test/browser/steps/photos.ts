@@ -1,10 +1,11 @@
 import { UPLOAD_FUNCTION_NAME } from "../../../domain/contract/photos";
+import { openTab } from "./controls";
 
 export const UPLOAD_URL_PATTERN = new RegExp(`/${UPLOAD_FUNCTION_NAME}\\?`);
 
 /** From any tab, opens Edit profile. */
 export async function openPhotoEditor(page) {
-  await page.getByRole("tab", { name: "Profile" }).click();
+  await openTab(page, "Profile");
   await page
     .getByRole("button", { name: /^(Edit profile|Choose a photo|See your photos)$/ })
     .click();
@@ -26,6 +27,6 @@ export function getPhotoTile(page, number, status) {
 /** Signs in a new moderator and returns their page on the photo queue. */
 export async function openPhotoQueue(server, openAs, options = {}) {
   const page = await openAs(await server.createModerator(), options);
-  await page.getByRole("tab", { name: /^Photos/ }).click();
+  await openTab(page, "Photos");
   return page;
 }

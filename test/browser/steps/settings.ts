@@ -1,29 +1,15 @@
+import { expect } from "@playwright/test";
+import { openTab } from "./controls";
+
 /** From any tab, opens Settings and presses the row `label`. */
 export async function openSettingsRow(page, label) {
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await page.getByRole("button", { name: label }).click();
 }
 
-export function pressSheetButton(page, name) {
-  return page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
-}
-
-/** Gives `page` Chromium's virtual platform authenticator. */
-export async function addVirtualAuthenticator(page) {
-  const session = await page.context().newCDPSession(page);
-  await session.send("WebAuthn.enable");
-  const { authenticatorId } = await session.send("WebAuthn.addVirtualAuthenticator", {
-    options: {
-      protocol: "ctap2",
-      transport: "internal",
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-  return {
-    /** False makes a prompt end with the same error as a cancellation. */
-    setUserVerified: (isUserVerified) =>
-      session.send("WebAuthn.setUserVerified", { authenticatorId, isUserVerified }),
-  };
+/** From any tab, signs out and waits for Welcome. */
+export async function signOut(page) {
+  await openSettingsRow(page, "Sign out");
+  await page.getByLabel("Sign out?").getByRole("button", { name: "Sign out" }).click();
+  await expect(page.getByLabel("Your e-mail address")).toBeVisible();
 }

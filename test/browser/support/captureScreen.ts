@@ -44,3 +44,9 @@ export async function captureScreen(page, name, { allSizes = false } = {}) {
   await writeScreenshot(page, `${name}.desktop`, VIEWPORTS.desktop);
   await page.setViewportSize(VIEWPORTS.phone);
 }
+
+/** Waits until `text` is visible, then calls `captureScreen`. */
+export async function captureWithText(page, text, name, options) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name, options);
+}

@@ -1,5 +1,5 @@
 export { expect } from "@playwright/test";
-export { captureScreen } from "./captureScreen";
+export { drawPictures } from "../../support/portraits";
+export { captureScreen, captureWithText } from "./captureScreen";
 export { test } from "./fixtures";
 export { goOffline, goOnline } from "./network";
-export { drawPictures } from "./pictures";

@@ -11,8 +11,8 @@ import { createStandIns } from "../../../dev/server/standIns";
 import { getStatePaths } from "../../../dev/server/statePaths";
 import { createDependencies } from "../../../functions/src/dependencies";
 import { createMemberFactory } from "../../support/members";
+import { drawPictures } from "../../support/portraits";
 import { createServerActions } from "../../support/serverActions";
-import { drawPictures } from "./pictures";
 import { createSession } from "./session";
 
 const EMULATOR_DATA_URLS = [

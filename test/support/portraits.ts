@@ -1,5 +1,5 @@
-import { drawPortraits } from "../../../dev/samples/drawPortrait";
-import { SAMPLES } from "../../../dev/samples/samples";
+import { drawPortraits } from "../../dev/samples/drawPortrait";
+import { SAMPLES } from "../../dev/samples/samples";
 
 /** Draws `pictureCount` WebP portraits of one person, who looks like the sample named `name`. */
 export function drawPictures(name = "Maya", pictureCount = 1) {
