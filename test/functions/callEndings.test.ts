@@ -3,6 +3,7 @@ import { CALL_LEASE_MS, CALL_RING_MS } from "../../domain/documents/call";
 import { SECOND_MS } from "../../domain/time";
 import { expireCall, sweepCalls } from "../../functions/src/calls/expireCalls";
 import { test } from "../support/callTest";
+import { switchMode } from "../support/matchingActions";
 import { fileReport, sanctionMember } from "../support/moderation";
 
 describe("endCall", () => {
@@ -143,8 +144,7 @@ const MATCH_LOSSES = {
   "a block": (backend, { caller, callee }) =>
     backend.callAs(callee, "block", { profileId: caller.profileId }),
   "an unmatch": (backend, { callee, matchId }) => backend.callAs(callee, "unmatch", { matchId }),
-  "a mode switch": (backend, { callee }) =>
-    backend.callAs(callee, "switchMode", { mode: "hookups", confirmation: "SWITCH" }),
+  "a mode switch": (backend, { callee }) => switchMode(backend, callee, "hookups"),
   "a suspension": (backend, { callee }) =>
     sanctionMember(backend, callee, { action: "suspend", dayCount: 1 }),
   "a ban": (backend, { callee }) => sanctionMember(backend, callee, { action: "ban" }),

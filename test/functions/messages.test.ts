@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect } from "vitest";
 import { handleMessageCreated } from "../../functions/src/messages/handleMessageCreated";
+import { switchMode } from "../support/matchingActions";
 import { insertMessage, readMessages } from "../support/messages";
 import { test } from "../support/pairTest";
 
@@ -130,7 +131,7 @@ describe("markMessagesRead", () => {
 
   test("refuses a paused match as it does a missing one", async ({ backend, pair }) => {
     const message = await insertMessage(backend, pair.matchId, pair.theo);
-    await backend.callAs(pair.theo, "switchMode", { mode: "hookups", confirmation: "SWITCH" });
+    await switchMode(backend, pair.theo, "hookups");
     const missing = { ...message, matchId: `${randomUUID()}_${randomUUID()}` };
 
     await expect(markRead(backend, pair.maya, message)).rejects.toThrow("match_unavailable");

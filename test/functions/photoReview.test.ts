@@ -2,6 +2,7 @@ import { describe, expect } from "vitest";
 import { MINUTE_MS } from "../../domain/time";
 import { getDecisions } from "../../functions/src/moderation/recordDecision";
 import { QUEUE_PAGE_SIZE } from "../../functions/src/photos/photoQueue";
+import { switchToHookups } from "../support/matchingActions";
 import { readPhoto, uploadCheckedPhoto, uploadPendingPhoto } from "../support/photos";
 import { test } from "../support/photoTest";
 
@@ -47,9 +48,7 @@ describe.concurrent("the photo queue", () => {
   });
 
   test("shows only the checked photos of the same mode", async ({ backend, moderator }) => {
-    const member = await backend.createMember();
-    await backend.callAs(member, "switchMode", { mode: "hookups", confirmation: "SWITCH" });
-    member.profileId = (await backend.readUser(member)).activeProfileId;
+    const member = await switchToHookups(backend, await backend.createMember());
     const approvedId = await uploadCheckedPhoto(backend, member, { score: 0.1 });
     await uploadPendingPhoto(backend, member);
     await queuePhotos(backend, member, 1);

@@ -3,6 +3,7 @@ import { describe, expect, vi } from "vitest";
 import { MAX_UPLOADS_PER_DAY } from "../../domain/limits";
 import { DAY_MS } from "../../domain/time";
 import { getOriginalPath } from "../../functions/src/photos/photoPaths";
+import { switchToHookups } from "../support/matchingActions";
 import {
   createJpeg,
   listCopyPaths,
@@ -12,11 +13,6 @@ import {
   uploadPendingPhoto,
 } from "../support/photos";
 import { test } from "../support/photoTest";
-
-async function switchToHookups(backend, member) {
-  await backend.callAs(member, "switchMode", { mode: "hookups", confirmation: "SWITCH" });
-  return { ...member, profileId: (await backend.readUser(member)).activeProfileId };
-}
 
 async function readPhotoIds(backend, member) {
   return (await backend.readProfile(member)).photos.map((photo) => photo.id);

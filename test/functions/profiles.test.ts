@@ -1,14 +1,10 @@
 import { describe, expect } from "vitest";
 import { DAY_MS } from "../../domain/time";
 import { test } from "../support/backendTest";
+import { editProfile, moveMember } from "../support/matchingActions";
 
-function saveDetails(backend, member, changes) {
-  const details = { ...member.details, ...changes };
-  return backend.callAs(member, "saveProfile", { profileId: member.profileId, details });
-}
-
-function moveTo(backend, member, lat) {
-  return backend.callAs(member, "saveLocation", { lat, lng: 10, source: "gps" });
+function moveToLatitude(backend, member, lat) {
+  return moveMember(backend, member, { lat, lng: 10 });
 }
 
 describe("chooseMode", () => {
@@ -44,7 +40,7 @@ describe("chooseMode", () => {
 describe("saveProfile", () => {
   test("stores pasted text in normalized form", async ({ backend }) => {
     const member = await backend.createMember();
-    await saveDetails(backend, member, {
+    await editProfile(backend, member, {
       displayName: " Ine\u0302s\u00a0 M\u202e ",
       bio: "a\r\nb ",
     });
@@ -53,7 +49,7 @@ describe("saveProfile", () => {
 
   test("counts an emoji as one character", async ({ backend }) => {
     const member = await backend.createMember();
-    await saveDetails(backend, member, { bio: "🌞".repeat(500) });
+    await editProfile(backend, member, { bio: "🌞".repeat(500) });
     expect((await backend.readProfile(member)).bio).toBe("🌞".repeat(500));
   });
 
@@ -68,18 +64,18 @@ describe("saveProfile", () => {
     ["a distance of 301 km", { maxDistanceKm: 301 }],
   ])("refuses %s", async ([, changes], { backend }) => {
     const member = await backend.createMember();
-    await expect(saveDetails(backend, member, changes)).rejects.toThrow("invalid_input");
+    await expect(editProfile(backend, member, changes)).rejects.toThrow("invalid_input");
   });
 
   test("ignores a client-supplied visibility", async ({ backend }) => {
     const member = await backend.createMember({ pictures: [] });
-    await saveDetails(backend, member, { visible: true });
+    await editProfile(backend, member, { visible: true });
     expect((await backend.readProfile(member)).visible).toBe(false);
   });
 
   test("refuses another member's profile", async ({ backend }) => {
     const [member, other] = await Promise.all([backend.createMember(), backend.createMember()]);
-    const saving = saveDetails(backend, { ...member, profileId: other.profileId }, {});
+    const saving = editProfile(backend, { ...member, profileId: other.profileId }, {});
     await expect(saving).rejects.toThrow("profile_missing");
   });
 });
@@ -93,16 +89,16 @@ describe("saveLocation", () => {
 
   test("refuses the eleventh move until a day has passed", async ({ backend }) => {
     const member = await backend.createMember();
-    for (let lat = 1; lat <= 10; lat++) await moveTo(backend, member, lat);
+    for (let lat = 1; lat <= 10; lat++) await moveToLatitude(backend, member, lat);
 
-    await expect(moveTo(backend, member, 11)).rejects.toThrow("too_many_moves");
+    await expect(moveToLatitude(backend, member, 11)).rejects.toThrow("too_many_moves");
     backend.clock.advanceTime(DAY_MS);
-    await expect(moveTo(backend, member, 11)).resolves.toBeUndefined();
+    await expect(moveToLatitude(backend, member, 11)).resolves.toBeUndefined();
   });
 
   test("does not count an unchanged position as a move", async ({ backend }) => {
     const member = await backend.createMember();
-    for (let index = 0; index < 11; index++) await moveTo(backend, member, 1);
-    await expect(moveTo(backend, member, 2)).resolves.toBeUndefined();
+    for (let index = 0; index < 11; index++) await moveToLatitude(backend, member, 1);
+    await expect(moveToLatitude(backend, member, 2)).resolves.toBeUndefined();
   });
 });

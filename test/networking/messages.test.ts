@@ -2,6 +2,7 @@ import { describe, expect, vi } from "vitest";
 import { fetchPageBefore, sendMessage, watchLatestPage } from "../../networking/messages";
 import { test } from "../rules/rulesTest";
 import { sendOverFlappingConnection } from "../support/flappingConnection";
+import { switchMode } from "../support/matchingActions";
 import { buildOutgoingMessage, insertMessage, readBodies } from "../support/messages";
 
 describe("sendMessage", () => {
@@ -31,7 +32,7 @@ describe("sendMessage", () => {
     pair,
   }) => {
     const message = buildOutgoingMessage(pair.matchId, pair.maya);
-    await backend.callAs(pair.maya, "switchMode", { mode: "hookups", confirmation: "SWITCH" });
+    await switchMode(backend, pair.maya, "hookups");
     await expect(sendMessage({ firestore: connectAs(pair.maya) }, message)).rejects.toThrow(
       "match_unavailable",
     );

@@ -1,6 +1,6 @@
 import { expect } from "vitest";
 import { test as rulesTest } from "../rules/rulesTest";
-import { insertMatchedPair, callOnProfile, switchMode } from "../support/matchingActions";
+import { callOnProfile, insertMatchedPair, switchMode } from "../support/matchingActions";
 import { insertMessage } from "../support/messages";
 import { fileReport, sanctionMember } from "../support/moderation";
 import { createObserver } from "./createObserver";

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { rm } from "node:fs/promises";
 import { createServer } from "node:http";
 import { buffer } from "node:stream/consumers";
@@ -8,9 +7,9 @@ import { startServer } from "../../dev/launcher/httpServer";
 import { contract } from "../../domain/contract";
 import { SECRET_NAMES } from "../../functions/settings";
 import { getCopyPath } from "../../functions/src/photos/photoPaths";
-import { uploadPhoto } from "../../functions/src/photos/uploadPhoto";
 import { test } from "../support/backendTest";
 import { EXAMPLE_SETTINGS } from "../support/exampleSettings";
+import { readPhoto, uploadPendingPhoto } from "../support/photos";
 import { drawPictures } from "../support/portraits";
 import { evaluateInCopy, installFunctionsCopy } from "./functionsCopy";
 
@@ -70,9 +69,7 @@ test("names a missing setting instead of running", async () => {
 test("checks a photo", async ({ backend }) => {
   const member = await backend.createMember({ pictures: [] });
   const [picture] = await drawPictures();
-  const upload = { profileId: member.profileId, uploadId: randomUUID() };
-  const user = await backend.readUser(member);
-  const { photoId } = await uploadPhoto(backend.dependencies, user, upload, picture);
+  const photoId = await uploadPendingPhoto(backend, member, { bytes: picture });
 
   await evaluateInCopy(
     directory,
@@ -84,7 +81,7 @@ test("checks a photo", async ({ backend }) => {
     },
   );
 
-  const photo = (await backend.collections.photos.doc(photoId).get()).data();
+  const photo = await readPhoto(backend, photoId);
   // The finding about the drawn face shows that the models loaded from the copy.
   expect(photo.findings.map(({ code }) => code)).toEqual(
     expect.arrayContaining(["no_camera_details", expect.stringMatching(/face|person/)]),

@@ -1,6 +1,7 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import { expect } from "vitest";
 import { getMatchId } from "../../domain/documents/match";
+import { switchMode } from "../support/matchingActions";
 import { test } from "./rulesTest";
 
 function listMatches(client, profileId, field = "viewerProfileIds") {
@@ -48,7 +49,7 @@ test("a member cannot list the matches of their other mode", async ({
   connectAs,
   pair,
 }) => {
-  await backend.callAs(pair.maya, "switchMode", { mode: "hookups", confirmation: "SWITCH" });
+  await switchMode(backend, pair.maya, "hookups");
   await assertFails(listMatches(connectAs(pair.maya), pair.maya.profileId));
 });
 

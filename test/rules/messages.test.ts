@@ -3,6 +3,7 @@ import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import { serverTimestamp } from "firebase/firestore";
 import { describe } from "vitest";
 import { MAX_MESSAGE_LENGTH } from "../../domain/limits";
+import { deleteAccount } from "../support/deletion";
 import { buildOutgoingMessage, insertMessage } from "../support/messages";
 import { OUTSIDERS, test } from "./rulesTest";
 
@@ -81,7 +82,7 @@ describe("a participant", () => {
     pair: { maya, theo, matchId },
   }) => {
     await insertMessage(backend, matchId, theo);
-    await backend.callAs(theo, "deleteAccount", { isConfirmed: true });
+    await deleteAccount(backend, theo);
     const client = connectAs(maya);
     await assertSucceeds(client.collection(`matches/${matchId}/messages`).get());
     await assertFails(createMessage(client, buildOutgoingMessage(matchId, maya)));

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { test as baseTest } from "vitest";
 import { createBackend } from "../support/backend";
+import { switchMode } from "../support/matchingActions";
 import { createMatchedPair } from "../support/messages";
 import { createRulesEnvironment } from "../support/rulesEnvironment";
 
@@ -64,7 +65,7 @@ export const OUTSIDERS = [
   {
     name: "a member whose match is paused",
     async arrange(backend, { maya, theo }) {
-      await backend.callAs(theo, "switchMode", { mode: "hookups", confirmation: "SWITCH" });
+      await switchMode(backend, theo, "hookups");
       return maya;
     },
   },

@@ -3,11 +3,11 @@ import { deleteApp, initializeApp } from "firebase-admin/app";
 import { createDependencies } from "../../functions/src/dependencies";
 import { createMemberFactory } from "./members";
 import { createMemoryMediaStore } from "./memoryMediaStore";
+import { LISBON } from "./positions";
 import { createServerActions } from "./serverActions";
 
 /** A Wednesday, so that a few days can pass within one Nudge week. */
 const START_TIME_MS = Date.parse("2027-01-06T12:00:00Z");
-const LISBON = { lat: 38.72, lng: -9.14 };
 
 function createManualClock() {
   let nowMs = START_TIME_MS;

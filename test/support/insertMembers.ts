@@ -4,6 +4,7 @@ import { getTimestamp } from "../../functions/src/dependencies";
 import { getAnswerId, getAnswers } from "../../functions/src/nudges/nudgeDocuments";
 import { buildEmptyProfile } from "../../functions/src/profiles/buildEmptyProfile";
 import { writeProfile } from "../../functions/src/profiles/writeProfile";
+import { switchMode } from "./matchingActions";
 import { LISBON } from "./positions";
 
 const ITEMS_PER_COMMIT = 250;
@@ -87,7 +88,7 @@ export function insertPasses(backend, member, targets) {
 
 /** Switches `member` to `mode`, makes that profile visible, and returns the member in that mode. */
 export async function switchToVisibleProfile(backend, member, mode, overrides = {}) {
-  await backend.callAs(member, "switchMode", { mode, confirmation: "SWITCH" });
+  await switchMode(backend, member, mode);
   const user = await backend.readUser(member);
   const profileId = user.activeProfileId;
   const switched = { ...DEFAULT_MEMBER, ...member, ...overrides, mode, profileId };

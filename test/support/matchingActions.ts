@@ -61,6 +61,13 @@ export function switchMode(backend, member, mode) {
   return backend.callAs(member, "switchMode", { mode, confirmation: "SWITCH" });
 }
 
+/** Switches `member` to Hookups and returns the member with that mode's profile id. */
+export async function switchToHookups(backend, member) {
+  await switchMode(backend, member, "hookups");
+  const { activeProfileId } = await backend.readUser(member);
+  return { ...member, mode: "hookups", profileId: activeProfileId };
+}
+
 export async function countUnansweredNudges(backend, member) {
   return (await backend.callAs(member, "listNudgesReceived")).unansweredCount;
 }

@@ -1,5 +1,6 @@
 import { hashAddress } from "../../../functions/src/auth/addresses";
 import { handleMessageCreated } from "../../../functions/src/messages/handleMessageCreated";
+import { switchMode } from "../../support/matchingActions";
 import { insertMessage } from "../../support/messages";
 import { decideCase, fileReport } from "../../support/moderation";
 import { registerPasskey } from "../../support/passkeys";
@@ -86,7 +87,7 @@ export async function createMemberHistory(backend) {
   await backend.callAs(member, "saveLocation", { ...POSITION, source: "gps" });
   await matchAndMessage(backend, member, pausedMatch);
 
-  await backend.callAs(member, "switchMode", { mode: "relationship", confirmation: "SWITCH" });
+  await switchMode(backend, member, "relationship");
   await completeActiveProfile(backend, member, survivor.details);
   const photoId = await uploadCheckedPhoto(backend, member, { score: 0.5 });
   await backend.callAs(moderator, "rejectPhoto", { photoId, reason: "retouched" });

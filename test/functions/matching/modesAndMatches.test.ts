@@ -1,6 +1,7 @@
 import { describe, expect } from "vitest";
 import { DAY_MS } from "../../../domain/time";
 import { test } from "../../support/backendTest";
+import { deleteAccount } from "../../support/deletion";
 import {
   insertEligibleMembers,
   insertMembers,
@@ -103,7 +104,7 @@ describe("a paused match", () => {
   test("stays hidden when one person deletes their account", async ({ backend }) => {
     const { maya, matchId } = await createMatchedPair(backend);
     await switchMode(backend, maya, "hookups");
-    await backend.callAs(maya, "deleteAccount", { isConfirmed: true });
+    await deleteAccount(backend, maya);
 
     expect(await backend.readMatch(matchId)).toBeUndefined();
   });
@@ -135,7 +136,7 @@ test.for(["acknowledgeMatch", "unmatch"])("%s refuses a stranger", async (name, 
 
 test("unmatch removes the thread that a deleted account left", async ({ backend }) => {
   const { maya, theo, matchId } = await createMatchedPair(backend);
-  await backend.callAs(theo, "deleteAccount", { isConfirmed: true });
+  await deleteAccount(backend, theo);
   expect(await backend.readMatch(matchId)).toMatchObject({ viewerProfileIds: [maya.profileId] });
 
   await backend.callAs(maya, "unmatch", { matchId });

@@ -2,6 +2,7 @@ import { describe, expect } from "vitest";
 import { DAY_MS } from "../../../domain/time";
 import { getAddressHashes } from "../../../functions/src/moderation/addressHashes";
 import { endSuspensions } from "../../../functions/src/moderation/endSuspensions";
+import { deleteAccount } from "../../support/deletion";
 import {
   decideCase,
   fileReport,
@@ -11,10 +12,6 @@ import {
 } from "../../support/moderation";
 import { signUp } from "../../support/signIn";
 import { test } from "./fixtures";
-
-function deleteAccount(backend, member) {
-  return backend.callAs(member, "deleteAccount", { isConfirmed: true });
-}
 
 async function replaceAccount(backend, member) {
   await deleteAccount(backend, member);

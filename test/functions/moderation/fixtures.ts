@@ -7,15 +7,3 @@ export const test = backendTest.extend({
   matchId: async ({ backend, reporter, reported }, use) =>
     use(await backend.createMatch(reporter, reported)),
 });
-
-/** Switches `member` to Hookups and returns the member with that mode's profile id. */
-export async function switchToHookups(backend, member) {
-  await backend.callAs(member, "switchMode", { mode: "hookups", confirmation: "SWITCH" });
-  const { activeProfileId } = await backend.readUser(member);
-  return { ...member, mode: "hookups", profileId: activeProfileId };
-}
-
-export function renameProfile(backend, member, displayName) {
-  const details = { ...member.details, displayName };
-  return backend.callAs(member, "saveProfile", { profileId: member.profileId, details });
-}

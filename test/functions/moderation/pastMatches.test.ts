@@ -1,7 +1,8 @@
 import { describe, expect } from "vitest";
 import { MINUTE_MS } from "../../../domain/time";
+import { editProfile, switchToHookups } from "../../support/matchingActions";
 import { fileReport, sanctionMember } from "../../support/moderation";
-import { renameProfile, switchToHookups, test } from "./fixtures";
+import { test } from "./fixtures";
 
 describe("listPastMatches", () => {
   const MATCH_LOSSES = {
@@ -19,7 +20,7 @@ describe("listPastMatches", () => {
     async (cause, { backend, reporter, reported, matchId }) => {
       const matchedAtMs = backend.clock.now();
       backend.clock.advanceTime(MINUTE_MS);
-      await renameProfile(backend, reported, "Renamed");
+      await editProfile(backend, reported, { displayName: "Renamed" });
       await MATCH_LOSSES[cause]({ backend, reporter, reported, matchId });
 
       expect(await backend.callAs(reporter, "listPastMatches")).toEqual([

@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, vi } from "vitest";
 import { CLEANUP_DELAY_MS, cleanUpPhotoFiles } from "../../../functions/src/photos/fileCleanup";
 import { retryEvidencePhotos } from "../../../functions/src/reports/evidencePhotos";
+import { deleteAccount } from "../../support/deletion";
+import { editProfile, switchToHookups } from "../../support/matchingActions";
 import {
   decideCase,
   fileReport,
@@ -10,9 +12,8 @@ import {
   readReports,
   sanctionMember,
 } from "../../support/moderation";
-import { deleteAccount } from "../../support/deletion";
 import { listStoredPaths } from "../../support/photos";
-import { renameProfile, switchToHookups, test } from "./fixtures";
+import { test } from "./fixtures";
 
 async function readSubmission(backend, moderator, reportId, submissionIndex = 0) {
   const input = { reportId, submissionIndex };
@@ -153,7 +154,7 @@ describe("evidence", () => {
 
   test("survives a profile edit", async ({ backend, reporter, reported, moderator }) => {
     const reportId = await fileReport(backend, reporter, reported);
-    await renameProfile(backend, reported, "Renamed");
+    await editProfile(backend, reported, { displayName: "Renamed" });
 
     const { profile } = await readSubmission(backend, moderator, reportId);
     expect(profile.displayName).toBe("Theo");

@@ -1,8 +1,9 @@
 import { describe, expect } from "vitest";
 import { DAY_MS, MINUTE_MS } from "../../../domain/time";
 import { endSuspensions } from "../../../functions/src/moderation/endSuspensions";
+import { switchToHookups } from "../../support/matchingActions";
 import { decideCase, fileReport, sanctionMember } from "../../support/moderation";
-import { switchToHookups, test } from "./fixtures";
+import { test } from "./fixtures";
 
 const UNDERAGE = { reason: "underage" };
 
