@@ -1,9 +1,9 @@
 import { describe, expect, vi } from "vitest";
-import { DEFAULT_NOTIFICATION_CHOICES, PUSH_TEXTS } from "../../domain/notifications";
-import { deleteNotificationData } from "../../functions/src/notifications/deleteNotificationData";
-import { handleMatchCreated } from "../../functions/src/notifications/handleMatchCreated";
-import { sendPushOnce } from "../../functions/src/notifications/sendPushOnce";
-import { test } from "../support/pairTest";
+import { DEFAULT_NOTIFICATION_CHOICES, PUSH_TEXTS } from "../../../domain/notifications";
+import { deleteNotificationData } from "../../../functions/src/notifications/deleteNotificationData";
+import { handleMatchCreated } from "../../../functions/src/notifications/handleMatchCreated";
+import { sendPushOnce } from "../../../functions/src/notifications/sendPushOnce";
+import { test } from "./fixtures";
 
 const KINDS = Object.keys(PUSH_TEXTS);
 const EVENT = { userId: "user", kind: "messages", eventId: "event" };

@@ -1,5 +1,5 @@
-import { test as backendTest } from "./backendTest";
-import { createMatchedPair } from "./messages";
+import { test as backendTest } from "../../support/backendTest";
+import { createMatchedPair } from "../../support/messages";
 
 /** `backendTest` with a `pair` fixture: two members with an active match. */
 export const test = backendTest.extend({

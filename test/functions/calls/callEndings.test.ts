@@ -1,10 +1,10 @@
 import { describe, expect } from "vitest";
-import { CALL_LEASE_MS, CALL_RING_MS } from "../../domain/documents/call";
-import { SECOND_MS } from "../../domain/time";
-import { expireCall, sweepCalls } from "../../functions/src/calls/expireCalls";
-import { test } from "../support/callTest";
-import { switchMode } from "../support/matchingActions";
-import { fileReport, sanctionMember } from "../support/moderation";
+import { CALL_LEASE_MS, CALL_RING_MS } from "../../../domain/documents/call";
+import { SECOND_MS } from "../../../domain/time";
+import { expireCall, sweepCalls } from "../../../functions/src/calls/expireCalls";
+import { switchMode } from "../../support/matchingActions";
+import { fileReport, sanctionMember } from "../../support/moderation";
+import { test } from "./fixtures";
 
 describe("endCall", () => {
   test("frees both members and deletes the signals", async ({ backend, pair }) => {

@@ -1,22 +1,22 @@
 import { describe, expect, vi } from "vitest";
-import { MINUTE_MS, SECOND_MS } from "../../domain/time";
+import { MINUTE_MS, SECOND_MS } from "../../../domain/time";
 import {
   checkPhoto,
   MAX_CRASH_COUNT,
   retryPhotoChecks,
-} from "../../functions/src/photos/checkPhoto";
-import { removePhoto } from "../../functions/src/photos/editPhotos";
-import { CLEANUP_DELAY_MS, cleanUpPhotoFiles } from "../../functions/src/photos/fileCleanup";
-import { getOriginalPath } from "../../functions/src/photos/photoPaths";
-import { ATTEMPT_TIMEOUT_MS } from "../../functions/src/photos/timeouts";
+} from "../../../functions/src/photos/checkPhoto";
+import { removePhoto } from "../../../functions/src/photos/editPhotos";
+import { CLEANUP_DELAY_MS, cleanUpPhotoFiles } from "../../../functions/src/photos/fileCleanup";
+import { getOriginalPath } from "../../../functions/src/photos/photoPaths";
+import { ATTEMPT_TIMEOUT_MS } from "../../../functions/src/photos/timeouts";
 import {
   listCopyPaths,
   listStoredPaths,
   readPhoto,
   uploadCheckedPhoto,
   uploadPendingPhoto,
-} from "../support/photos";
-import { test } from "../support/photoTest";
+} from "../../support/photos";
+import { test } from "./fixtures";
 
 // Every test here causes a failure that the pipeline logs.
 vi.mock("firebase-functions/logger", () => ({ warn: vi.fn(), error: vi.fn() }));

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, vi } from "vitest";
-import { MAX_UPLOADS_PER_DAY } from "../../domain/limits";
-import { DAY_MS } from "../../domain/time";
-import { getOriginalPath } from "../../functions/src/photos/photoPaths";
-import { switchToHookups } from "../support/matchingActions";
+import { MAX_UPLOADS_PER_DAY } from "../../../domain/limits";
+import { DAY_MS } from "../../../domain/time";
+import { getOriginalPath } from "../../../functions/src/photos/photoPaths";
+import { switchToHookups } from "../../support/matchingActions";
 import {
   createJpeg,
   listCopyPaths,
@@ -11,8 +11,8 @@ import {
   readPhoto,
   uploadCheckedPhoto,
   uploadPendingPhoto,
-} from "../support/photos";
-import { test } from "../support/photoTest";
+} from "../../support/photos";
+import { test } from "./fixtures";
 
 async function readPhotoIds(backend, member) {
   return (await backend.readProfile(member)).photos.map((photo) => photo.id);

@@ -1,10 +1,10 @@
 import { createHmac } from "node:crypto";
 import { describe, expect } from "vitest";
-import { HOUR_MS, SECOND_MS } from "../../domain/time";
-import { notifyCallee } from "../../functions/src/calls/notifyCallee";
-import { MAX_CALLS_PER_MATCH_PER_HOUR } from "../../functions/src/calls/startCall";
-import { createCallPair } from "../support/calls";
-import { test } from "../support/callTest";
+import { HOUR_MS, SECOND_MS } from "../../../domain/time";
+import { notifyCallee } from "../../../functions/src/calls/notifyCallee";
+import { MAX_CALLS_PER_MATCH_PER_HOUR } from "../../../functions/src/calls/startCall";
+import { createCallPair } from "../../support/calls";
+import { test } from "./fixtures";
 
 async function deliverCreatedEvent(backend, { matchId, callId }) {
   const snapshot = await backend.collections.getCalls(matchId).doc(callId).get();

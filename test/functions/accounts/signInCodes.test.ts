@@ -1,21 +1,21 @@
 import * as logger from "firebase-functions/logger";
 import { describe, expect, vi } from "vitest";
-import { MINUTE_MS } from "../../domain/time";
-import { hashVisitor } from "../../functions/src/auth/hashVisitor";
+import { MINUTE_MS } from "../../../domain/time";
+import { hashVisitor } from "../../../functions/src/auth/hashVisitor";
 import {
   ADDRESS_BURST_LIMIT,
   ADDRESS_DAILY_LIMIT,
   VISITOR_LIMIT,
-} from "../../functions/src/auth/sendSignInCode";
-import { test } from "../support/backendTest";
+} from "../../../functions/src/auth/sendSignInCode";
+import { test } from "../../support/backendTest";
 import {
   getIncorrectCode,
   getTokenUserId,
   requestCode,
   verifyAddress,
   verifyCode,
-} from "../support/signIn";
-import { findPathsContaining, readStoredData } from "../support/storedData";
+} from "../../support/signIn";
+import { findPathsContaining, readStoredData } from "../../support/storedData";
 
 vi.mock("firebase-functions/logger");
 

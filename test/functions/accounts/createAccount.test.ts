@@ -1,9 +1,9 @@
 import { describe, expect, vi } from "vitest";
-import { TICKET_TTL_MS } from "../../functions/src/auth/signUpTickets";
-import { test } from "../support/backendTest";
-import { deleteAccount } from "../support/deletion";
-import { getTokenUserId, redeemTicket, signUp, verifyAddress } from "../support/signIn";
-import { findPathsContaining, readStoredData } from "../support/storedData";
+import { TICKET_TTL_MS } from "../../../functions/src/auth/signUpTickets";
+import { test } from "../../support/backendTest";
+import { deleteAccount } from "../../support/deletion";
+import { getTokenUserId, redeemTicket, signUp, verifyAddress } from "../../support/signIn";
+import { findPathsContaining, readStoredData } from "../../support/storedData";
 
 const EMAIL = "maya@daylit.test";
 

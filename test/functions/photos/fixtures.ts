@@ -1,4 +1,4 @@
-import { test as backendTest } from "./backendTest";
+import { test as backendTest } from "../../support/backendTest";
 
 /** The backend's `test`, with a `member` who has no photos and a `moderator`. */
 export const test = backendTest.extend({

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useServices } from "../context/ServicesContext";
-import { PUSH_TEXTS } from "../domain/notifications";
-import { showToast } from "../util/toasts";
-import { usePushTokenRegistration } from "./notifications/usePushToken";
+import { useServices } from "../../context/ServicesContext";
+import { PUSH_TEXTS } from "../../domain/notifications";
+import { showToast } from "../../util/toasts";
+import { usePushTokenRegistration } from "./usePushToken";
 
 /** Registers this device and reacts to its pushes. Call it once, from the `Tabs` screen. */
 export function usePushNotifications(): void {

@@ -1,10 +1,10 @@
 import { describe, expect } from "vitest";
-import { MINUTE_MS } from "../../domain/time";
-import { getDecisions } from "../../functions/src/moderation/recordDecision";
-import { QUEUE_PAGE_SIZE } from "../../functions/src/photos/photoQueue";
-import { switchToHookups } from "../support/matchingActions";
-import { readPhoto, uploadCheckedPhoto, uploadPendingPhoto } from "../support/photos";
-import { test } from "../support/photoTest";
+import { MINUTE_MS } from "../../../domain/time";
+import { getDecisions } from "../../../functions/src/moderation/recordDecision";
+import { QUEUE_PAGE_SIZE } from "../../../functions/src/photos/photoQueue";
+import { switchToHookups } from "../../support/matchingActions";
+import { readPhoto, uploadCheckedPhoto, uploadPendingPhoto } from "../../support/photos";
+import { test } from "./fixtures";
 
 async function queuePhotos(backend, member, photoCount, intervalMs = MINUTE_MS) {
   const photoIds = [];

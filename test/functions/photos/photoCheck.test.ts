@@ -1,11 +1,11 @@
 import sharp from "sharp";
 import { describe, expect } from "vitest";
-import { DaylitError } from "../../domain/errors";
-import { checkPhoto } from "../../functions/src/photos/checkPhoto";
-import { deletePhotoData } from "../../functions/src/photos/deletePhotoData";
-import { computeLookupKeys } from "../../functions/src/photos/hashKeys";
-import { getPhotoHashes, MAX_CANDIDATE_COUNT } from "../../functions/src/photos/photoHashes";
-import { getCopyPath, getOriginalPath } from "../../functions/src/photos/photoPaths";
+import { DaylitError } from "../../../domain/errors";
+import { checkPhoto } from "../../../functions/src/photos/checkPhoto";
+import { deletePhotoData } from "../../../functions/src/photos/deletePhotoData";
+import { computeLookupKeys } from "../../../functions/src/photos/hashKeys";
+import { getPhotoHashes, MAX_CANDIDATE_COUNT } from "../../../functions/src/photos/photoHashes";
+import { getCopyPath, getOriginalPath } from "../../../functions/src/photos/photoPaths";
 import {
   createJpeg,
   listCopyPaths,
@@ -13,8 +13,8 @@ import {
   readPhoto,
   uploadCheckedPhoto,
   uploadPendingPhoto,
-} from "../support/photos";
-import { test } from "../support/photoTest";
+} from "../../support/photos";
+import { test } from "./fixtures";
 
 const UNREADABLE = { status: "rejected", rejectReason: "unreadable" };
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { Keyboard } from "react-native";
-import { useCallState } from "../context/CallContext";
+import { useCallState } from "../../context/CallContext";
 
 /** Opens the call screen over any other whenever there is a call. The screen closes itself. */
 export function useCallNavigation(): void {

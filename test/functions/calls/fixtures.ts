@@ -1,5 +1,5 @@
-import { test as backendTest } from "./backendTest";
-import { createCallPair } from "./calls";
+import { test as backendTest } from "../../support/backendTest";
+import { createCallPair } from "../../support/calls";
 
 /** Adds a `pair` fixture: two matched members with no call yet. */
 export const test = backendTest.extend({

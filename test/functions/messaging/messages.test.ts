@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect } from "vitest";
-import { handleMessageCreated } from "../../functions/src/messages/handleMessageCreated";
-import { switchMode } from "../support/matchingActions";
-import { insertMessage, readMessages } from "../support/messages";
-import { test } from "../support/pairTest";
+import { handleMessageCreated } from "../../../functions/src/messages/handleMessageCreated";
+import { switchMode } from "../../support/matchingActions";
+import { insertMessage, readMessages } from "../../support/messages";
+import { test } from "./fixtures";
 
 const MISSED_CALL = { body: "", call: { outcome: "missed", durationSeconds: 0 } };
 

@@ -1,10 +1,10 @@
 import { describe, expect, vi } from "vitest";
-import { DAY_MS } from "../../domain/time";
-import { CHALLENGE_LIMIT, CHALLENGE_TTL_MS } from "../../functions/src/passkeys/challenges";
-import { MAX_PASSKEYS_PER_USER } from "../../functions/src/passkeys/registration";
-import { test } from "../support/backendTest";
-import { answerChallenge, createAuthenticator, registerPasskey } from "../support/passkeys";
-import { getTokenUserId } from "../support/signIn";
+import { DAY_MS } from "../../../domain/time";
+import { CHALLENGE_LIMIT, CHALLENGE_TTL_MS } from "../../../functions/src/passkeys/challenges";
+import { MAX_PASSKEYS_PER_USER } from "../../../functions/src/passkeys/registration";
+import { test } from "../../support/backendTest";
+import { answerChallenge, createAuthenticator, registerPasskey } from "../../support/passkeys";
+import { getTokenUserId } from "../../support/signIn";
 
 vi.mock("firebase-functions/logger");
 

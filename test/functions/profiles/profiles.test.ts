@@ -1,7 +1,7 @@
 import { describe, expect } from "vitest";
-import { DAY_MS } from "../../domain/time";
-import { test } from "../support/backendTest";
-import { editProfile, moveMember } from "../support/matchingActions";
+import { DAY_MS } from "../../../domain/time";
+import { test } from "../../support/backendTest";
+import { editProfile, moveMember } from "../../support/matchingActions";
 
 function moveToLatitude(backend, member, lat) {
   return moveMember(backend, member, { lat, lng: 10 });
