@@ -1,13 +1,12 @@
-import { Platform } from "react-native";
 import * as Passkeys from "react-native-passkeys";
 import type {
   PasskeyAssertion,
   PasskeyAttestation,
   PasskeyCreationOptions,
-  PasskeyPlatform,
   PasskeyRequestOptions,
 } from "../domain/contract/passkeys";
 import { DaylitError } from "../domain/errors";
+import { DEVICE_PLATFORM } from "./devicePlatform";
 import { toPasskeyError } from "./passkeyErrors";
 
 /** The library's own response types import a package that it does not declare as a dependency. */
@@ -15,12 +14,6 @@ interface DeviceCredential<Field extends string> {
   id: string;
   response: Record<"clientDataJSON" | Field, string>;
 }
-
-const PLATFORM = Platform.select<PasskeyPlatform>({
-  ios: "ios",
-  android: "android",
-  default: "web",
-});
 
 export function arePasskeysSupported(): boolean {
   return Passkeys.isSupported();
@@ -44,7 +37,7 @@ export async function requestAttestation(
     credentialId: id,
     clientDataJSON: response.clientDataJSON,
     attestationObject: response.attestationObject,
-    platform: PLATFORM,
+    platform: DEVICE_PLATFORM,
   };
 }
 

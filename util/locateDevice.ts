@@ -1,7 +1,7 @@
 import * as Location from "expo-location";
+import { applyTimeout } from "../domain/applyTimeout";
 import { roundCoordinates, type Coordinates } from "../domain/coordinates";
 import { SECOND_MS } from "../domain/time";
-import { withTimeout } from "./withTimeout";
 
 export type LocateResult = Coordinates | "denied" | "unavailable";
 
@@ -17,5 +17,5 @@ async function requestPosition(): Promise<LocateResult> {
 
 /** Returns the phone's rounded position, or why there is none. A request can hang, so it times out. */
 export function locateDevice(): Promise<LocateResult> {
-  return withTimeout(requestPosition(), TIMEOUT_MS).catch(() => "unavailable");
+  return applyTimeout(requestPosition(), TIMEOUT_MS).catch(() => "unavailable");
 }

@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
-import { Platform } from "react-native";
 import { useServices, type Services } from "../../context/ServicesContext";
 import { HOUR_MS } from "../../domain/time";
 import { callFunction } from "../../networking/callFunction";
+import { DEVICE_PLATFORM } from "../../util/devicePlatform";
 import { readStoredValue, writeStoredValue } from "../../util/deviceStorage";
 import { usePushPermission } from "./usePushPermission";
 
@@ -11,10 +11,9 @@ const REGISTRATION_RETRY_COUNT = 3;
 
 async function registerPushToken({ backend, pushService }: Services): Promise<string> {
   const token = await pushService.register();
-  const platform = Platform.select({ ios: "ios", android: "android", default: "web" } as const);
   // Stored first, so that sign-out also removes a token whose acknowledgement was lost.
   await writeStoredValue(TOKEN_KEY, token);
-  await callFunction(backend, "registerPushToken", { token, platform });
+  await callFunction(backend, "registerPushToken", { token, platform: DEVICE_PLATFORM });
   return token;
 }
 

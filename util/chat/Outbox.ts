@@ -1,7 +1,7 @@
+import { applyTimeout } from "../../domain/applyTimeout";
 import type { OutgoingMessage } from "../../domain/documents/message";
 import { getErrorCode } from "../../domain/errors";
 import { SECOND_MS } from "../../domain/time";
-import { withTimeout } from "../withTimeout";
 
 export const SEND_TIMEOUT_MS = 10 * SECOND_MS;
 const MIN_RETRY_DELAY_MS = SECOND_MS;
@@ -109,7 +109,7 @@ export class Outbox {
   /** Returns true if the server accepted or refused `entry`. */
   private async sendEntry(entry: OutboxEntry): Promise<boolean> {
     try {
-      await withTimeout(this.dependencies.sendMessage(entry), SEND_TIMEOUT_MS);
+      await applyTimeout(this.dependencies.sendMessage(entry), SEND_TIMEOUT_MS);
       this.setStatus("sent", ({ clientId }) => clientId === entry.clientId);
     } catch (error) {
       if (getErrorCode(error) !== "match_unavailable") {

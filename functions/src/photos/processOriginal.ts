@@ -1,11 +1,12 @@
 import * as z from "zod";
+import { applyTimeout } from "../../../domain/applyTimeout";
 import { getErrorCode } from "../../../domain/errors";
 import type { PhotoCheckResult } from "../../../domain/photoFindings";
 import { PHOTO_SIZES } from "../../../domain/photos";
 import type { Dependencies } from "../dependencies";
 import { getCopyPath, getOriginalPath } from "./photoPaths";
 import { readMedia } from "./readMedia";
-import { applyTimeout, MEDIA_TIMEOUT_MS } from "./timeouts";
+import { MEDIA_TIMEOUT_MS } from "./timeouts";
 
 export type CheckOutcome =
   { type: "scored"; result: PhotoCheckResult; perceptualHash: string } | { type: "unreadable" };

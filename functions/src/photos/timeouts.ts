@@ -6,19 +6,3 @@ export const MEDIA_TIMEOUT_MS = 30 * SECOND_MS;
 /** Bounds one check attempt: the checker, a download, rendering, an upload and a transaction. */
 export const ATTEMPT_TIMEOUT_MS = 3 * MINUTE_MS;
 export const RETRY_JOB_TIMEOUT_MS = 9 * MINUTE_MS;
-
-/** Rejects if `operation` has not settled after `timeoutMs`. The operation is not cancelled. */
-export async function applyTimeout<Result>(
-  operation: Promise<Result>,
-  timeoutMs: number,
-): Promise<Result> {
-  let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(reject, timeoutMs, new Error(`Timed out after ${timeoutMs} ms`));
-  });
-  try {
-    return await Promise.race([operation, timeout]);
-  } finally {
-    clearTimeout(timer);
-  }
-}

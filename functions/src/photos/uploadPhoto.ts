@@ -1,4 +1,5 @@
 import type { Transaction } from "firebase-admin/firestore";
+import { applyTimeout } from "../../../domain/applyTimeout";
 import type { UploadParameters } from "../../../domain/contract/photos";
 import type { UserDocument } from "../../../domain/documents/user";
 import { DaylitError } from "../../../domain/errors";
@@ -12,7 +13,7 @@ import { requireData, type ApplyWrites } from "../transactions";
 import { deleteUnusedFiles, scheduleFileCleanup } from "./fileCleanup";
 import { buildPendingPhoto, toPhotoSummary, type PhotoDocument } from "./photoDocument";
 import { getOriginalPath } from "./photoPaths";
-import { applyTimeout, MEDIA_TIMEOUT_MS } from "./timeouts";
+import { MEDIA_TIMEOUT_MS } from "./timeouts";
 
 const UPLOAD_LIMIT: RateLimit = {
   name: "uploads",
