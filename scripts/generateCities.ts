@@ -23,13 +23,13 @@ function rankCities(): GeoNamesCity[] {
     .sort((first, second) => second.population - first.population);
 
   for (const city of candidates) {
-    const larger = ranked.filter((entry) => entry.city.country === city.country);
-    const isSuburb = larger.some(
+    const largerCities = ranked.filter((entry) => entry.city.country === city.country);
+    const isSuburb = largerCities.some(
       (entry) => distanceBetween(getPoint(entry.city), getPoint(city)) < MIN_SEPARATION_KM,
     );
     if (isSuburb) continue;
     const isCapital = city.featureCode === "PPLC" && city.population >= 5000;
-    const weight = city.population / Math.sqrt(larger.length + 10);
+    const weight = city.population / Math.sqrt(largerCities.length + 10);
     ranked.push({ city, weight: isCapital ? Number.MAX_VALUE : weight });
   }
   return ranked.sort((first, second) => second.weight - first.weight).map(({ city }) => city);

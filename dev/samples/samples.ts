@@ -10,10 +10,11 @@ export const LISBON = { lat: 38.72, lng: -9.14 };
 const PEOPLE_BY_MODE = { relationship: RELATIONSHIP_PEOPLE, hookups: HOOKUPS_PEOPLE };
 
 export function getSampleEmail(displayName: string): string {
-  return `${displayName
+  const localPart = displayName
     .normalize("NFD")
     .replace(/\p{Mark}/gu, "")
-    .toLowerCase()}@${SAMPLE_DOMAIN}`;
+    .toLowerCase();
+  return `${localPart}@${SAMPLE_DOMAIN}`;
 }
 
 export const SAMPLES = MODES.flatMap((mode) =>

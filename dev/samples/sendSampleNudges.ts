@@ -6,7 +6,7 @@ import {
   meetsMutualPreferences,
   type MatchableProfile,
 } from "../../functions/src/discovery/eligibility";
-import { filterDrawable } from "../../functions/src/discovery/exclusions";
+import { filterDrawableProfiles } from "../../functions/src/discovery/exclusions";
 import { writeProfile } from "../../functions/src/profiles/writeProfile";
 import { insertNudge } from "./insertNudge";
 import { listAccounts } from "./listAccounts";
@@ -22,8 +22,9 @@ async function listAvailableSamples(dependencies: Dependencies, target: Matchabl
     .flatMap(({ isSample, profile }) => (isSample && isVisible(profile) ? [profile] : []))
     .filter(({ id, mode }) => mode === target.mode && id !== target.id);
   const available: MatchableProfile[] = [];
-  for (const sample of await filterDrawable(dependencies, target, samples)) {
-    if ((await filterDrawable(dependencies, sample, [target])).length > 0) available.push(sample);
+  for (const sample of await filterDrawableProfiles(dependencies, target, samples)) {
+    const drawableTargets = await filterDrawableProfiles(dependencies, sample, [target]);
+    if (drawableTargets.length > 0) available.push(sample);
   }
   return available;
 }

@@ -35,7 +35,7 @@ export interface Clock {
 }
 
 export interface ServerSettings {
-  /** The HMAC key for sign-in codes, tickets and addresses. */
+  /** The HMAC key of `computeKeyedHash`. */
   hashKey: string;
   passkeys: { relyingPartyId: string; origins: string[] };
   /** The TURN relay for calls. Null allows direct connections, which reveal IP addresses. */

@@ -3,7 +3,7 @@ import type { Batch } from "../../domain/contract/discovery";
 import { MEDIA_REFRESH_MS } from "../../domain/limits";
 import { useCallableQuery } from "../useCallable";
 
-/** The pause before calling again when the server stopped at its read limit. */
+/** The delay before calling again when the server stopped at its read limit. */
 export const CONTINUATION_DELAY_MS = 100;
 
 function getRefetchDelayMs(batch: Batch | undefined, hasFailed: boolean): number {

@@ -17,8 +17,8 @@ function getSavedDetails(profile: ProfileDocument): ProfileDraft {
 }
 
 /**
- * The form for the active profile. Each edit is stored as a draft, because Android can end the
- * app while the camera is open.
+ * The form for the active profile. With `keepsDraft`, each edit is stored on the device, because
+ * Android can kill the app while the camera is open.
  */
 export function useProfileEditor(onSaved: () => void, { keepsDraft = true } = {}) {
   const profile = useActiveProfile();

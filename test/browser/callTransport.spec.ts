@@ -106,7 +106,9 @@ test("WebRTC signals no address of the device under the relay-only policy", asyn
     window.RTCPeerConnection = class extends RTCPeerConnection {
       constructor(configuration) {
         super(configuration);
-        this.addEventListener("icecandidate", ({ candidate }) => candidate ?? resolve());
+        this.addEventListener("icecandidate", ({ candidate }) => {
+          if (!candidate) resolve();
+        });
       }
     };
     window.caller.connectPeer(undefined, "relay");

@@ -1,6 +1,6 @@
 import { FUNCTIONS_URL } from "../../dev/addresses";
 import { openTab } from "./steps/controls";
-import { createMembers, getCards, nudgeAs } from "./steps/discover";
+import { createMembers, getCards, sendNudgeAs } from "./steps/discover";
 import { expect, goOffline, goOnline, test } from "./support";
 
 test("Acceptance 4: a sixth Nudge is disabled in the app and refused by the server", async ({
@@ -12,7 +12,7 @@ test("Acceptance 4: a sixth Nudge is disabled in the app and refused by the serv
     "Theo",
     ...Array(5).fill("Sam"),
   ]);
-  for (const other of others) await nudgeAs(server, maya, other);
+  for (const other of others) await sendNudgeAs(server, maya, other);
   const page = await openAs(maya);
 
   await expect(page.getByText("Nudges left this week: 0")).toBeVisible();
@@ -32,7 +32,7 @@ test("Acceptance 6: an unanswered Nudge shows as a count, and its sender ranks f
   openAs,
 }) => {
   const [maya, theo] = await createMembers(server, ["Maya", "Theo", ...Array(5).fill("Sam")]);
-  await nudgeAs(server, theo, maya);
+  await sendNudgeAs(server, theo, maya);
   const page = await openAs(maya);
 
   await expect(getCards(page)).toHaveCount(6);
@@ -67,7 +67,7 @@ test("passing on a nudger lists them as answered and ends the day's batch", asyn
   openAs,
 }) => {
   const [maya, theo] = await createMembers(server, ["Maya", "Theo"]);
-  await nudgeAs(server, theo, maya);
+  await sendNudgeAs(server, theo, maya);
   const page = await openAs(maya);
 
   await getCards(page, "Theo").click();

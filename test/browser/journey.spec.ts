@@ -13,15 +13,15 @@ test("two people sign up, pass the photo check, Nudge and get one match", async 
   openApp,
 }) => {
   test.slow();
-  async function joinAs(profile) {
+  async function onboardMember(profile) {
     const page = await openApp({ permissions: ["geolocation"] });
     await signUp(page, server, createEmailAddress());
     await completeOnboarding(page, profile, await drawPictures(profile.displayName));
     await declinePrompts(page);
     return page;
   }
-  const mayaPage = await joinAs(MAYA);
-  const theoPage = await joinAs(THEO);
+  const mayaPage = await onboardMember(MAYA);
+  const theoPage = await onboardMember(THEO);
 
   await nudgeFromDiscover(theoPage, "Maya");
   await expect(theoPage.getByText("Nudges left this week: 4")).toBeVisible();

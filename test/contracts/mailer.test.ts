@@ -15,7 +15,7 @@ const PASSWORD = "p@ss:word/1";
 async function setUpRecordingMailer() {
   const logPath = join(createTemporaryDirectory(), "mail.jsonl");
   const mailer = createRecordingMailer(logPath, { now: Date.now });
-  return { mailer, readDelivered: () => readSentMail(logPath) };
+  return { mailer, readDeliveredMail: () => readSentMail(logPath) };
 }
 
 async function setUpSmtpMailer({ serverOptions = {}, verifiesCertificate = false } = {}) {
@@ -43,7 +43,7 @@ async function setUpSmtpMailer({ serverOptions = {}, verifiesCertificate = false
   const query = verifiesCertificate ? "" : "?tls.rejectUnauthorized=false";
   const url = `smtp://${authority}${query}`;
   const mailer = createSmtpMailer({ url, fromAddress: "hello@daylit.test" });
-  return { mailer, readDelivered: () => delivered };
+  return { mailer, readDeliveredMail: () => delivered };
 }
 
 describe.each([
@@ -51,9 +51,9 @@ describe.each([
   ["SMTP", setUpSmtpMailer],
 ])("%s Mailer", (_name, setUpMailer) => {
   test("delivers the subject and text unchanged to the one recipient", async () => {
-    const { mailer, readDelivered } = await setUpMailer();
+    const { mailer, readDeliveredMail } = await setUpMailer();
     await mailer.send(MAIL);
-    expect(readDelivered()).toMatchObject([MAIL]);
+    expect(readDeliveredMail()).toMatchObject([MAIL]);
   });
 });
 

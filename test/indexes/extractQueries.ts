@@ -17,8 +17,8 @@ function isLastChainedClause({ expression, parent }) {
 
 /** Returns each concatenation of one alternative from every element of `alternativesList`. */
 function combineAlternatives(alternativesList) {
-  return alternativesList.reduce((heads, tails) =>
-    heads.flatMap((head) => tails.map((tail) => [...head, ...tail])),
+  return alternativesList.reduce((prefixes, suffixes) =>
+    prefixes.flatMap((prefix) => suffixes.map((suffix) => [...prefix, ...suffix])),
   );
 }
 

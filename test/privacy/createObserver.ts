@@ -5,7 +5,7 @@ function ignoreDenial(error) {
   if (error.code !== "permission-denied") throw error;
 }
 
-/** Records everything that the server tells `member`, whose rules-bound connection is `client`. */
+/** Records each response and document that `member` receives. `client` is subject to the rules. */
 export function createObserver(backend, client, member) {
   const observations = [];
   return {

@@ -7,7 +7,7 @@ import { createObserver } from "./createObserver";
 
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
-/** In an order in which the calls that change something come last. */
+/** Ordered so that the callables that change state come last. */
 const PROBED_CALLABLES = [
   "buildBatch",
   "listNudgesReceived",
@@ -46,7 +46,7 @@ async function clearDatabase({ firestore }) {
   await Promise.all(collections.map((collection) => firestore.recursiveDelete(collection)));
 }
 
-/** Returns all that Maya can find out after `loseMatch`. */
+/** Returns every document and response that Maya can read after `loseMatch`. */
 async function observeLoss(backend, connectAs, loseMatch) {
   await clearDatabase(backend);
   const pair = await insertMatchedPair(backend);

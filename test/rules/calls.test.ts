@@ -62,8 +62,8 @@ describe("a participant", () => {
 
 test.for(OUTSIDERS)(
   "$name has no access to a call or its signals",
-  async ({ arrange }, { backend, connectAs, pair }) => {
-    const caller = await arrange(backend, pair);
+  async ({ arrangeCaller }, { backend, connectAs, pair }) => {
+    const caller = await arrangeCaller(backend, pair);
     const paths = await insertCall(backend, pair);
     const client = connectAs(caller);
     const { profileId } = caller?.profileId ? caller : pair.maya;

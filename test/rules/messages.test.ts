@@ -91,9 +91,9 @@ describe("a participant", () => {
 
 test.for(OUTSIDERS)(
   "$name can neither read nor send messages",
-  async ({ arrange }, { backend, connectAs, pair }) => {
+  async ({ arrangeCaller }, { backend, connectAs, pair }) => {
     const message = await insertMessage(backend, pair.matchId, pair.maya);
-    const caller = await arrange(backend, pair);
+    const caller = await arrangeCaller(backend, pair);
     const client = connectAs(caller);
     const sender = caller?.profileId ? caller : pair.maya;
 

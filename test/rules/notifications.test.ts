@@ -3,8 +3,8 @@ import { describe } from "vitest";
 import { OUTSIDERS, test } from "./rulesTest";
 
 const CHOICES = { matches: true, messages: false, calls: true };
-const TOKEN_OWNER = { name: "its owner", arrange: async (_, { maya }) => maya };
-const OWNERS_MATCH = { name: "its owner's match", arrange: async (_, { theo }) => theo };
+const TOKEN_OWNER = { name: "its owner", arrangeCaller: async (_, { maya }) => maya };
+const OWNERS_MATCH = { name: "its owner's match", arrangeCaller: async (_, { theo }) => theo };
 
 describe("notification choices", () => {
   function getReference(client, { userId }) {
@@ -41,10 +41,10 @@ describe("notification choices", () => {
 
 test.for([TOKEN_OWNER, OWNERS_MATCH, ...OUTSIDERS])(
   "a push token cannot be read or written by $name",
-  async ({ arrange }, { backend, connectAs, pair }) => {
+  async ({ arrangeCaller }, { backend, connectAs, pair }) => {
     const pushToken = { userId: pair.maya.userId, token: "token", platform: "ios" };
     const { path } = await backend.collections.pushTokens.add(pushToken);
-    const reference = connectAs(await arrange(backend, pair)).doc(path);
+    const reference = connectAs(await arrangeCaller(backend, pair)).doc(path);
 
     await assertFails(reference.get());
     await assertFails(reference.set(pushToken));

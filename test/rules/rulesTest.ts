@@ -42,34 +42,34 @@ function createAccountChange(changes) {
   };
 }
 
-/** Everyone who must have no access to a match. `arrange(backend, pair)` returns that caller. */
+/** The callers who must have no access to a match. `arrangeCaller(backend, pair)` returns one. */
 export const OUTSIDERS = [
-  { name: "a signed-out visitor", arrange: async () => null },
-  { name: "a token without an account", arrange: async () => ({ userId: randomUUID() }) },
-  { name: "a stranger", arrange: (backend) => backend.createMember() },
-  { name: "a moderator", arrange: (backend) => backend.createModerator() },
+  { name: "a signed-out visitor", arrangeCaller: async () => null },
+  { name: "a token without an account", arrangeCaller: async () => ({ userId: randomUUID() }) },
+  { name: "a stranger", arrangeCaller: (backend) => backend.createMember() },
+  { name: "a moderator", arrangeCaller: (backend) => backend.createModerator() },
   {
     name: "an ex-match",
-    async arrange(backend, { maya, theo, matchId }) {
+    async arrangeCaller(backend, { maya, theo, matchId }) {
       await backend.callAs(theo, "unmatch", { matchId });
       return maya;
     },
   },
   {
     name: "a blocked member",
-    async arrange(backend, { maya, theo }) {
+    async arrangeCaller(backend, { maya, theo }) {
       await backend.callAs(theo, "block", { profileId: maya.profileId });
       return maya;
     },
   },
   {
     name: "a member whose match is paused",
-    async arrange(backend, { maya, theo }) {
+    async arrangeCaller(backend, { maya, theo }) {
       await switchMode(backend, theo, "hookups");
       return maya;
     },
   },
-  { name: "a suspended member", arrange: createAccountChange({ status: "suspended" }) },
-  { name: "a banned member", arrange: createAccountChange({ status: "banned" }) },
-  { name: "a member under review", arrange: createAccountChange({ isUnderReview: true }) },
+  { name: "a suspended member", arrangeCaller: createAccountChange({ status: "suspended" }) },
+  { name: "a banned member", arrangeCaller: createAccountChange({ status: "banned" }) },
+  { name: "a member under review", arrangeCaller: createAccountChange({ isUnderReview: true }) },
 ];

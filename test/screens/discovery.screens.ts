@@ -1,5 +1,5 @@
 import { openTab } from "../browser/steps/controls";
-import { createMembers, getCards, nudgeAs } from "../browser/steps/discover";
+import { createMembers, getCards, sendNudgeAs } from "../browser/steps/discover";
 import { captureScreen, drawPictures, expect, goOffline, test } from "../browser/support";
 
 test("Discover to a match", async ({ server, openAs }) => {
@@ -10,8 +10,8 @@ test("Discover to a match", async ({ server, openAs }) => {
     position: { lat: 38.75, lng: -9.13 },
     pictures: await drawPictures("Theo", 3),
   });
-  for (const sender of [theo, sam]) await nudgeAs(server, sender, maya);
-  await nudgeAs(server, maya, noor);
+  for (const sender of [theo, sam]) await sendNudgeAs(server, sender, maya);
+  await sendNudgeAs(server, maya, noor);
   await server.callAs(maya, "pass", { profileId: sam.profileId });
   const page = await openAs(maya);
 
@@ -29,7 +29,7 @@ test("Discover to a match", async ({ server, openAs }) => {
   await captureScreen(page, "match-moment", { allSizes: true });
   await page.getByRole("button", { name: "Later" }).click();
 
-  await nudgeAs(server, ines, maya);
+  await sendNudgeAs(server, ines, maya);
   await openTab(page, "Nudges");
   await expect(page.getByText("1 person nudged you")).toBeVisible();
   await captureScreen(page, "nudges-received", { allSizes: true });
@@ -49,7 +49,7 @@ test("Discover to a match", async ({ server, openAs }) => {
 
 test("the longest texts with no Nudges left", async ({ server, openAs }) => {
   const [maya, ...others] = await createMembers(server, ["Maya", ...Array(5).fill("Sam")]);
-  for (const other of others) await nudgeAs(server, maya, other);
+  for (const other of others) await sendNudgeAs(server, maya, other);
   await server.createMember({
     displayName: "Maximiliana Wolfeschlegelsteinhausenberg",
     bio: "أحب المشي على الشاطئ وقت الغروب 🌅 ".repeat(14),

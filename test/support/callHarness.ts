@@ -2,7 +2,7 @@ import { vi } from "vitest";
 import { DaylitError } from "../../domain/errors";
 import { createCallController } from "../../util/calls/callController";
 
-export const REFERENCE = { matchId: "match", callId: "call" };
+export const CALL_REFERENCE = { matchId: "match", callId: "call" };
 export const ICE_CONFIGURATION = { iceServers: [], iceTransportPolicy: "relay" };
 
 function createListenerSet() {
@@ -64,7 +64,7 @@ export function createCallHarness() {
       openedMedia.push(createFakeMedia());
       return openedMedia.at(-1);
     },
-    join: () => ({ callId: REFERENCE.callId, iceConfiguration: ICE_CONFIGURATION }),
+    join: () => ({ callId: CALL_REFERENCE.callId, iceConfiguration: ICE_CONFIGURATION }),
   };
   let isCaller = true;
   let stopLiveCall;
@@ -76,8 +76,8 @@ export function createCallHarness() {
 
   function emitCall(state) {
     calls.emitValue({
-      id: REFERENCE.callId,
-      matchId: REFERENCE.matchId,
+      id: CALL_REFERENCE.callId,
+      matchId: CALL_REFERENCE.matchId,
       callerProfileId: isCaller ? "self" : "other",
       calleeProfileId: isCaller ? "other" : "self",
       state,
@@ -109,12 +109,12 @@ export function createCallHarness() {
     },
     startCall() {
       isCaller = true;
-      controller.startCall(REFERENCE.matchId, "self");
+      controller.startCall(CALL_REFERENCE.matchId, "self");
     },
     receiveCall() {
       isCaller = false;
       clearLiveCall();
-      stopLiveCall = controller.watchLiveCall(REFERENCE, "self");
+      stopLiveCall = controller.watchLiveCall(CALL_REFERENCE, "self");
       emitCall("ringing");
     },
     emitEvent: (type) =>

@@ -36,7 +36,13 @@ function buildProfile(user, member) {
   const { displayName, bio, gender, interestedIn, ageMin, ageMax, maxDistanceKm } = member;
   return {
     ...buildEmptyProfile(user, member.mode, member.position),
-    ...{ displayName, bio, gender, interestedIn, ageMin, ageMax, maxDistanceKm },
+    displayName,
+    bio,
+    gender,
+    interestedIn,
+    ageMin,
+    ageMax,
+    maxDistanceKm,
     id: member.profileId,
     isComplete: true,
     photos: [{ id: randomUUID(), status: "approved", rejectReason: null }],

@@ -1,6 +1,6 @@
 import { invokeCallable } from "../../functions/src/invokeCallable";
 
-/** Ways to call the server and read its state without HTTP. */
+/** Returns functions that invoke callables and read documents without HTTP. */
 export function createServerActions(dependencies) {
   const { collections } = dependencies;
   return {

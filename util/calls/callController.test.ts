@@ -1,6 +1,10 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { DaylitError } from "../../domain/errors";
-import { createCallHarness, ICE_CONFIGURATION, REFERENCE } from "../../test/support/callHarness";
+import {
+  createCallHarness,
+  ICE_CONFIGURATION,
+  CALL_REFERENCE,
+} from "../../test/support/callHarness";
 import { CONNECT_TIMEOUT_MS, RING_TIMEOUT_MS } from "./callState";
 import { RENEWAL_INTERVAL_MS } from "./connectMedia";
 
@@ -14,7 +18,7 @@ beforeEach(() => {
 afterEach(() => vi.useRealTimers());
 
 /** Starts a call and advances it until it has `status` and open media. */
-async function advanceTo(status) {
+async function advanceToStatus(status) {
   harness.startCall();
   await harness.resolveStep("permissions");
   const steps = [
@@ -46,13 +50,13 @@ function expectEnding(ending) {
 
 describe("an outgoing call", () => {
   test("exchanges nothing before it is accepted", async () => {
-    const media = await advanceTo("outgoing");
+    const media = await advanceToStatus("outgoing");
     expect(media.connectPeer).not.toHaveBeenCalled();
     expect(harness.server.watchSignal).not.toHaveBeenCalled();
   });
 
   test("connects once, as the caller, with the server's ICE configuration", async () => {
-    const media = await advanceTo("connected");
+    const media = await advanceToStatus("connected");
     harness.emitCall("active");
     expect(media.connectPeer).toHaveBeenCalledExactlyOnceWith(
       expect.objectContaining({ isCaller: true, iceConfiguration: ICE_CONFIGURATION }),
@@ -60,15 +64,15 @@ describe("an outgoing call", () => {
   });
 
   test("relays signals in both directions", async () => {
-    const media = await advanceTo("connecting");
+    const media = await advanceToStatus("connecting");
     media.connectPeer.mock.lastCall[0].onSignal("offer");
     harness.signals.emitValue({ payload: "answer" });
-    expect(harness.server.sendSignal).toHaveBeenCalledWith(REFERENCE, "self", "offer");
+    expect(harness.server.sendSignal).toHaveBeenCalledWith(CALL_REFERENCE, "self", "offer");
     expect(media.receiveSignal).toHaveBeenCalledWith("answer");
   });
 
   test("ignores a second tap on the call button", async () => {
-    await advanceTo("outgoing");
+    await advanceToStatus("outgoing");
     harness.startCall();
     expect(harness.getState().status).toBe("outgoing");
   });
@@ -88,7 +92,7 @@ describe("an outgoing call", () => {
   });
 
   test("ends with the server's refusal", async () => {
-    await advanceTo("joining");
+    await advanceToStatus("joining");
     await harness.rejectStep("join", new DaylitError("too_many_calls"));
     expectEnding({ reason: "requestFailed", errorCode: "too_many_calls" });
   });
@@ -102,14 +106,14 @@ describe("an outgoing call", () => {
   });
 
   test("ends a call that the server creates after the hang-up", async () => {
-    await advanceTo("joining");
+    await advanceToStatus("joining");
     harness.controller.closeCall();
     await harness.resolveStep("join");
-    expect(harness.server.endCall).toHaveBeenCalledWith(REFERENCE);
+    expect(harness.server.endCall).toHaveBeenCalledWith(CALL_REFERENCE);
   });
 
   test("joins as the callee if the match called at the same time", async () => {
-    const media = await advanceTo("joining");
+    const media = await advanceToStatus("joining");
     harness.receiveCall();
     await harness.resolveStep("join");
     harness.emitCall("active");
@@ -128,14 +132,14 @@ describe("an incoming call", () => {
     harness.controller.acceptCall();
     await harness.resolveStep("permissions");
     await harness.resolveStep("media");
-    expect(harness.server.acceptCall).toHaveBeenCalledExactlyOnceWith(REFERENCE);
+    expect(harness.server.acceptCall).toHaveBeenCalledExactlyOnceWith(CALL_REFERENCE);
   });
 
   test("stays closed after a decline that has not reached the server", () => {
     harness.receiveCall();
     harness.controller.closeCall();
     harness.emitCall("ringing");
-    expect(harness.server.declineCall).toHaveBeenCalledWith(REFERENCE);
+    expect(harness.server.declineCall).toHaveBeenCalledWith(CALL_REFERENCE);
     expect(harness.getState().status).toBe("idle");
   });
 
@@ -156,7 +160,7 @@ describe("an incoming call", () => {
     harness.receiveCall();
     harness.calls.emitError("forbidden");
     expect(harness.getState().status).toBe("idle");
-    expect(harness.server.endCall).toHaveBeenCalledWith(REFERENCE);
+    expect(harness.server.endCall).toHaveBeenCalledWith(CALL_REFERENCE);
   });
 
   test("is not ended by a phone whose acceptance came second", async () => {
@@ -167,7 +171,7 @@ describe("an incoming call", () => {
   });
 
   test("rings after the refusal of a call that was starting", async () => {
-    await advanceTo("joining");
+    await advanceToStatus("joining");
     harness.receiveCall();
     await harness.rejectStep("join", new DaylitError("call_in_progress"));
     expect(harness.getState().status).toBe("incoming");
@@ -182,24 +186,24 @@ describe("an incoming call", () => {
 
 describe("a connected call", () => {
   test("is released and ended on the server by a hang-up", async () => {
-    const media = await advanceTo("connected");
+    const media = await advanceToStatus("connected");
     harness.controller.closeCall();
     expect(media.releaseMedia).toHaveBeenCalledOnce();
-    expect(harness.server.endCall).toHaveBeenCalledExactlyOnceWith(REFERENCE);
+    expect(harness.server.endCall).toHaveBeenCalledExactlyOnceWith(CALL_REFERENCE);
   });
 
   test.for([
     ["a remote hang-up", () => harness.emitCall("ended")],
     ["a lost match", () => harness.calls.emitError("forbidden")],
   ])("shows only its duration after %s", async ([, endRemotely]) => {
-    await advanceTo("connected");
+    await advanceToStatus("connected");
     vi.advanceTimersByTime(5000);
     endRemotely();
     expectEnding({ reason: "completed", durationMs: 5000 });
   });
 
   test("keeps its start time across an interruption", async () => {
-    await advanceTo("reconnecting");
+    await advanceToStatus("reconnecting");
     const { connectedAtMs } = harness.getState();
     vi.advanceTimersByTime(CONNECT_TIMEOUT_MS - 1);
     harness.emitEvent("connected");
@@ -208,14 +212,14 @@ describe("a connected call", () => {
   });
 
   test("keeps renewing its lease after a failed renewal", async () => {
-    await advanceTo("connected");
+    await advanceToStatus("connected");
     harness.server.renewCall.mockRejectedValueOnce(new DaylitError("unreachable"));
     await vi.advanceTimersByTimeAsync(2 * RENEWAL_INTERVAL_MS);
     expect(harness.server.renewCall).toHaveBeenCalledTimes(2);
   });
 
   test("stays muted if it was muted while ringing", async () => {
-    const media = await advanceTo("outgoing");
+    const media = await advanceToStatus("outgoing");
     harness.controller.toggleMute();
     harness.emitCall("active");
     expect(media.setMuted).toHaveBeenCalledExactlyOnceWith(true);
@@ -223,7 +227,7 @@ describe("a connected call", () => {
   });
 
   test("flips the camera once on a double tap", async () => {
-    const media = await advanceTo("connected");
+    const media = await advanceToStatus("connected");
     harness.controller.flipCamera();
     harness.controller.flipCamera();
     await vi.advanceTimersByTimeAsync(0);
@@ -232,7 +236,7 @@ describe("a connected call", () => {
   });
 
   test("reports a failed flip and continues", async () => {
-    const media = await advanceTo("connected");
+    const media = await advanceToStatus("connected");
     media.setCameraFacing.mockRejectedValueOnce(new Error("NotReadableError"));
     harness.controller.flipCamera();
     await vi.advanceTimersByTimeAsync(0);
@@ -247,7 +251,7 @@ test.for([
   ["connecting", CONNECT_TIMEOUT_MS, "connectionFailed"],
   ["reconnecting", CONNECT_TIMEOUT_MS, "connectionLost"],
 ])("%s times out after %i ms as %s", async ([status, timeoutMs, reason]) => {
-  await advanceTo(status);
+  await advanceToStatus(status);
   vi.advanceTimersByTime(timeoutMs - 1);
   expect(harness.getState().status).toBe(status);
   vi.advanceTimersByTime(1);
@@ -258,7 +262,7 @@ test.for([
   ["connecting", "connectionFailed"],
   ["connected", "connectionLost"],
 ])("a transport failure while %s ends as %s", async ([status, reason]) => {
-  await advanceTo(status);
+  await advanceToStatus(status);
   harness.emitEvent("failed");
   expectEnding({ reason });
 });

@@ -4,7 +4,7 @@ import { SECOND_MS } from "../../domain/time";
 import type { CallPermission } from "../../types/calls";
 import type { CameraFacing } from "../../types/callTransport";
 
-/** Backs up the server's deadline, for a phone that has lost its connection. */
+/** A local fallback for the server's deadline, in case the phone is offline. */
 export const RING_TIMEOUT_MS = CALL_RING_MS + 5 * SECOND_MS;
 export const CONNECT_TIMEOUT_MS = 20 * SECOND_MS;
 

@@ -3,12 +3,12 @@ import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { DaylitError } from "../../domain/errors";
 import { MAX_RETRY_DELAY_MS, Outbox, SEND_TIMEOUT_MS } from "./Outbox";
 
-const failUnreachable = () => Promise.reject(new DaylitError("unreachable"));
-const failRefused = () => Promise.reject(new DaylitError("match_unavailable"));
-const neverSettle = () => new Promise(() => undefined);
+const rejectAsUnreachable = () => Promise.reject(new DaylitError("unreachable"));
+const rejectAsRefused = () => Promise.reject(new DaylitError("match_unavailable"));
+const createPendingPromise = () => new Promise(() => undefined);
 const advanceTime = (durationMs = 0) => vi.advanceTimersByTimeAsync(durationMs);
 
-/** Starts an outbox on `storage`. `sendRequest(message, deliverMessage)` is the network in front of the server. */
+/** Starts an outbox on `storage`. `sendRequest(message, deliverMessage)` simulates the network. */
 function startOutbox({
   sendRequest = (_, deliverMessage) => deliverMessage(),
   storage = {},
@@ -43,13 +43,13 @@ afterEach(() => void vi.useRealTimers());
 
 describe("sending", () => {
   test("lists a message before storage or the network responds", () => {
-    const { enqueueMessage, getStatuses } = startOutbox({ readEntries: neverSettle });
+    const { enqueueMessage, getStatuses } = startOutbox({ readEntries: createPendingPromise });
     enqueueMessage("a");
     expect(getStatuses()).toEqual(["sending"]);
   });
 
   test("does not send a message until it is stored", async () => {
-    const { enqueueMessage, sendMessage } = startOutbox({ writeEntries: neverSettle });
+    const { enqueueMessage, sendMessage } = startOutbox({ writeEntries: createPendingPromise });
     enqueueMessage("a");
     await advanceTime();
     expect(sendMessage).not.toHaveBeenCalled();
@@ -75,7 +75,9 @@ describe("sending", () => {
 
 describe("without a response", () => {
   test("fails every waiting message at the timeout", async () => {
-    const { enqueueMessage, getStatuses, sendMessage } = startOutbox({ sendRequest: neverSettle });
+    const { enqueueMessage, getStatuses, sendMessage } = startOutbox({
+      sendRequest: createPendingPromise,
+    });
     enqueueMessage("a");
     enqueueMessage("b");
     await advanceTime(SEND_TIMEOUT_MS);
@@ -88,7 +90,7 @@ describe("without a response", () => {
     const attemptSeconds = [];
     function sendRequest() {
       attemptSeconds.push((Date.now() - startMs) / 1000);
-      return failUnreachable();
+      return rejectAsUnreachable();
     }
     startOutbox({ sendRequest }).enqueueMessage("a");
     await advanceTime(100_000);
@@ -96,7 +98,9 @@ describe("without a response", () => {
   });
 
   test("makes one attempt for a double tap on retry", async () => {
-    const { outbox, enqueueMessage, sendMessage } = startOutbox({ sendRequest: failUnreachable });
+    const { outbox, enqueueMessage, sendMessage } = startOutbox({
+      sendRequest: rejectAsUnreachable,
+    });
     enqueueMessage("a");
     await advanceTime();
     sendMessage.mockClear();
@@ -108,7 +112,7 @@ describe("without a response", () => {
 
   test("sends earlier messages first when a later one is retried", async () => {
     const { outbox, enqueueMessage, sendMessage, getDeliveredIds } = startOutbox();
-    sendMessage.mockImplementationOnce(failUnreachable);
+    sendMessage.mockImplementationOnce(rejectAsUnreachable);
     enqueueMessage("a");
     enqueueMessage("b");
     await advanceTime();
@@ -119,7 +123,7 @@ describe("without a response", () => {
 
   test("does not send a removed message", async () => {
     const { outbox, enqueueMessage, sendMessage, getDeliveredIds } = startOutbox();
-    sendMessage.mockImplementationOnce(failUnreachable);
+    sendMessage.mockImplementationOnce(rejectAsUnreachable);
     enqueueMessage("a");
     enqueueMessage("b");
     await advanceTime();
@@ -132,7 +136,7 @@ describe("without a response", () => {
 describe("after a refusal", () => {
   test("stops that match's messages and sends the others", async () => {
     const sendRequest = ({ matchId }, deliverMessage) =>
-      matchId === "blocked" ? failRefused() : deliverMessage();
+      matchId === "blocked" ? rejectAsRefused() : deliverMessage();
     const { enqueueMessage, getStatuses, sendMessage } = startOutbox({ sendRequest });
     enqueueMessage("a", "blocked");
     enqueueMessage("b");
@@ -144,7 +148,7 @@ describe("after a refusal", () => {
 
   test("sends the message again on request", async () => {
     const { outbox, enqueueMessage, sendMessage, getDeliveredIds } = startOutbox();
-    sendMessage.mockImplementationOnce(failRefused);
+    sendMessage.mockImplementationOnce(rejectAsRefused);
     enqueueMessage("a");
     await advanceTime();
     outbox.retryMessage("a");
@@ -155,7 +159,7 @@ describe("after a refusal", () => {
 
 describe("stopping and starting", () => {
   test("sends restored messages before one enqueued during the restore", async () => {
-    const first = startOutbox({ sendRequest: failUnreachable });
+    const first = startOutbox({ sendRequest: rejectAsUnreachable });
     first.enqueueMessage("a");
     first.enqueueMessage("b");
     await advanceTime();
@@ -169,7 +173,7 @@ describe("stopping and starting", () => {
 
   test("neither stores nor sends once stopped", async () => {
     const { outbox, enqueueMessage, storage, sendMessage } = startOutbox({
-      sendRequest: neverSettle,
+      sendRequest: createPendingPromise,
     });
     enqueueMessage("a");
     await advanceTime();
@@ -184,8 +188,8 @@ describe("stopping and starting", () => {
 test("delivers 20 messages in order under any faults and restarts", async () => {
   const networks = {
     online: (deliverMessage) => deliverMessage(),
-    offline: failUnreachable,
-    lostRequest: neverSettle,
+    offline: rejectAsUnreachable,
+    lostRequest: createPendingPromise,
     lostReply: (deliverMessage) => new Promise(() => deliverMessage()),
     lateRequest: (deliverMessage) =>
       new Promise(() => setTimeout(deliverMessage, 3 * SEND_TIMEOUT_MS)),

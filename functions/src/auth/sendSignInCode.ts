@@ -33,7 +33,11 @@ export const VISITOR_LIMIT: RateLimit = {
   errorCode: "too_many_requests",
 };
 
-function countSend(dependencies: Dependencies, visitor: Visitor, email: string): Promise<void> {
+function countCodeRequest(
+  dependencies: Dependencies,
+  visitor: Visitor,
+  email: string,
+): Promise<void> {
   const addressHash = hashAddress(dependencies.settings, email);
   const visitorHash = hashVisitor(dependencies.settings, visitor);
   return dependencies.firestore.runTransaction(async (transaction) => {
@@ -65,7 +69,7 @@ export const sendSignInCode: Handler<"sendSignInCode"> = async (
   visitor,
   { email },
 ) => {
-  await countSend(dependencies, visitor, email);
+  await countCodeRequest(dependencies, visitor, email);
   const code = generateCode();
   try {
     await dependencies.mailer.send(buildCodeMail(email, code));

@@ -3,7 +3,7 @@ import type { IceConfiguration, JoinedCall } from "../../../domain/contract/call
 import { SECOND_MS } from "../../../domain/time";
 import type { Dependencies } from "../dependencies";
 
-/** Covers ringing and connecting. Expiry stops new allocations and leaves existing ones alone. */
+/** Covers ringing and connecting. Expiry prevents new allocations but ends no existing one. */
 const CREDENTIAL_TTL_SECONDS = 300;
 
 /** Issues a credential in the TURN REST API format, which coturn calls `use-auth-secret`. */

@@ -118,7 +118,7 @@ export function removeNudger(batch: BatchDocument, profileId: string): BatchDocu
   };
 }
 
-export function markAnswered(batch: BatchDocument, profileId: string): BatchDocument {
+export function markEntryAnswered(batch: BatchDocument, profileId: string): BatchDocument {
   const entries = batch.entries.map((entry) =>
     entry.profileId === profileId ? { ...entry, isAnswered: true } : entry,
   );

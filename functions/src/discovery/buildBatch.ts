@@ -5,7 +5,7 @@ import { buildCard } from "../profiles/buildCard";
 import type { Handler } from "../serverModule";
 import { appendCandidates, prependNudgers } from "./arrangeBatch";
 import { isVisible } from "./eligibility";
-import { filterUnblocked } from "./exclusions";
+import { filterUnblockedProfiles } from "./exclusions";
 import { readMatchableProfiles } from "./readMatchableProfiles";
 import { FIRST_NUDGE_PAGE_SIZE, getMaxNudgerReads, searchNudgers } from "./searchNudgers";
 import { searchPool } from "./searchPool";
@@ -22,7 +22,7 @@ const MAX_FIXED_READS = 4 + 2 * BATCH_SIZE;
 async function readShownProfiles(dependencies: Dependencies, { viewer, batch }: BatchContext) {
   const unanswered = batch.entries.filter((entry) => !entry.isAnswered);
   const profiles = await readMatchableProfiles(dependencies, unanswered);
-  return filterUnblocked(dependencies, viewer, profiles.filter(isVisible));
+  return filterUnblockedProfiles(dependencies, viewer, profiles.filter(isVisible));
 }
 
 async function drawBatch(dependencies: Dependencies, context: BatchContext) {

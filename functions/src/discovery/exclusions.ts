@@ -11,7 +11,7 @@ const MAX_IN_FILTER_VALUES = 30;
  * Returns the `profiles` that no block separates from `viewer`. Blocks are rare, and a query costs
  * one read for 30 misses where lookups cost 30.
  */
-export async function filterUnblocked<Profile extends ProfileDocument>(
+export async function filterUnblockedProfiles<Profile extends ProfileDocument>(
   dependencies: Dependencies,
   viewer: ProfileDocument,
   profiles: Profile[],
@@ -28,7 +28,7 @@ export async function filterUnblocked<Profile extends ProfileDocument>(
 }
 
 /** Returns the `profiles` that are unblocked and that `viewer` has neither Nudged nor passed on. */
-export async function filterDrawable<Profile extends ProfileDocument>(
+export async function filterDrawableProfiles<Profile extends ProfileDocument>(
   dependencies: Dependencies,
   viewer: ProfileDocument,
   profiles: Profile[],
@@ -37,7 +37,7 @@ export async function filterDrawable<Profile extends ProfileDocument>(
     getAnswers(dependencies).doc(getAnswerId(viewer.id, profile.id)),
   );
   const [unblocked, answers] = await Promise.all([
-    filterUnblocked(dependencies, viewer, profiles),
+    filterUnblockedProfiles(dependencies, viewer, profiles),
     readDocuments(dependencies.firestore, answerReferences),
   ]);
   const answeredIds = new Set(answers.map((answer) => answer.toProfileId));

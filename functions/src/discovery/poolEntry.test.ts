@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { getFilterBox } from "./grid";
 import { listCandidatePartitions, listViewerPartitions } from "./poolEntry";
 
-const OPTIONS = { seed: 1, numRuns: 3000 };
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 3000 };
 
 /** fast-check favours the bounds, which are the poles and the date line. */
 function createDegreesArbitrary(maxDegrees) {
@@ -40,7 +40,7 @@ test("a viewer's partition lists every candidate within both distance limits", (
       expect(listCandidatePartitions(candidate)).toContain(listViewerPartitions(viewer)[0]);
     },
   );
-  fc.assert(property, OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test("a filter box contains every position within its radius", () => {
@@ -48,12 +48,12 @@ test("a filter box contains every position within its radius", () => {
     const { south, north, west, east } = getFilterBox(from, distanceKm);
     expect(south <= to.lat && to.lat <= north && west <= to.lng && to.lng <= east).toBe(true);
   });
-  fc.assert(property, OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test("a profile is in at most 16 partitions per gender of interest", () => {
   const property = fc.property(positions, distanceLimits, (position, limitKm) => {
     expect(listCandidatePartitions(buildProfile(position, limitKm)).length).toBeLessThanOrEqual(16);
   });
-  fc.assert(property, OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });

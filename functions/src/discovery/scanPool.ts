@@ -1,6 +1,6 @@
 import type { Dependencies } from "../dependencies";
 import { isEligible, type MatchableProfile } from "./eligibility";
-import { filterDrawable } from "./exclusions";
+import { filterDrawableProfiles } from "./exclusions";
 import type { PoolProfile } from "./poolEntry";
 import { buildPoolQuery, type KeyRange } from "./poolQuery";
 
@@ -81,7 +81,7 @@ export async function scanPool(
       (profile) => !seenIds.has(profile.id) && isEligible(viewer, profile, nowMs),
     );
     for (const profile of eligible) seenIds.add(profile.id);
-    candidates.push(...(await filterDrawable(dependencies, viewer, eligible)));
+    candidates.push(...(await filterDrawableProfiles(dependencies, viewer, eligible)));
 
     remainingRanges = page.remainingRanges;
     scannedCount += page.profiles.length;

@@ -5,7 +5,7 @@ import type { Dependencies } from "../dependencies";
 import { computeKeyedHash } from "../keyedHash";
 import type { BatchDocument, DrawCursor, PoolSearch } from "./batchDocument";
 import { getMatchingAge, isEligible, type MatchableProfile } from "./eligibility";
-import { filterDrawable } from "./exclusions";
+import { filterDrawableProfiles } from "./exclusions";
 import { getEpochMinute } from "./poolEntry";
 import type { KeyRange } from "./poolQuery";
 import { readMatchableProfiles } from "./readMatchableProfiles";
@@ -75,7 +75,7 @@ function estimateWrappedFraction({ drawKey, stride }: DrawCursor): number {
   return Math.max(0, drawKey + pageSpan - 1) / pageSpan;
 }
 
-async function readCarriedOver(
+async function readCarriedOverProfiles(
   dependencies: Dependencies,
   viewer: MatchableProfile,
   search: PoolSearch,
@@ -84,7 +84,7 @@ async function readCarriedOver(
   const eligible = profiles.filter((profile) =>
     isEligible(viewer, profile, dependencies.clock.now()),
   );
-  return filterDrawable(dependencies, viewer, eligible);
+  return filterDrawableProfiles(dependencies, viewer, eligible);
 }
 
 /**
@@ -104,7 +104,7 @@ export async function searchPool(
   const isUpdate = search.ranges[0]?.field === "changeKey";
   const skippedEntries = [...batch.entries, ...search.carriedOver];
   const [carriedOver, { candidates, remainingRanges, scannedCount }] = await Promise.all([
-    readCarriedOver(dependencies, viewer, search),
+    readCarriedOverProfiles(dependencies, viewer, search),
     scanPool(dependencies, viewer, {
       ranges: search.ranges,
       prefetchFraction: isUpdate ? 1 : estimateWrappedFraction(batch.cursor),

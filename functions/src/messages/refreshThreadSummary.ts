@@ -3,7 +3,7 @@ import type { MessagePreview } from "../../../domain/documents/message";
 import type { Collections } from "../collections";
 import type { Dependencies } from "../dependencies";
 
-/** Badges show "99+" beyond this. */
+/** Badges show this count as "99+", so counting stops here. */
 const MAX_UNREAD_COUNT = 100;
 const MAX_PREVIEW_LENGTH = 120;
 

@@ -1,7 +1,7 @@
 import { DaylitError } from "../../../domain/errors";
 import { lockUser, requireActiveProfileId } from "../authorization";
 import { getTimestamp } from "../dependencies";
-import { findEntry, getBatches, markAnswered } from "../discovery/batchDocument";
+import { findEntry, getBatches, markEntryAnswered } from "../discovery/batchDocument";
 import type { Handler } from "../serverModule";
 import { requireData } from "../transactions";
 import { getAnswerId, getNudges, getAnswers } from "./nudgeDocuments";
@@ -28,7 +28,7 @@ export const pass: Handler<"pass"> = (dependencies, caller, { profileId: toProfi
       band: entry.band,
       createdAt: getTimestamp(dependencies.clock),
     });
-    transaction.set(batchSnapshot.ref, markAnswered(batch, toProfileId));
+    transaction.set(batchSnapshot.ref, markEntryAnswered(batch, toProfileId));
     if (reverseNudge.data()?.state === "unanswered") {
       transaction.update(reverseNudge.ref, { state: "passed" });
     }

@@ -2,7 +2,7 @@ import { Timestamp, type Transaction } from "firebase-admin/firestore";
 import { DaylitError } from "../../../domain/errors";
 import { getSeparationId, getSeparations } from "../blocks/blockDocuments";
 import { getTimestamp, type Dependencies } from "../dependencies";
-import { getBatches, markAnswered, type BatchDocument } from "../discovery/batchDocument";
+import { getBatches, markEntryAnswered, type BatchDocument } from "../discovery/batchDocument";
 import { getBandBetween, isVisible, type MatchableProfile } from "../discovery/eligibility";
 import { buildMatch } from "../matches/buildMatch";
 import { getAnswerId, getNudges, getAnswers, type NudgeDocument } from "./nudgeDocuments";
@@ -102,7 +102,7 @@ export async function recordNudge(
   if (senderBatch) {
     transaction.set(
       getBatches(dependencies).doc(sender.id),
-      markAnswered(senderBatch, recipient.id),
+      markEntryAnswered(senderBatch, recipient.id),
     );
   }
   return completedMatchId;

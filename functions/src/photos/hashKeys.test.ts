@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { computeLookupKeys, isNearDuplicate, MAX_DUPLICATE_DISTANCE } from "./hashKeys";
 
-const SEEDED = { seed: 1, numRuns: 300 };
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 const FIRESTORE_DISJUNCTION_LIMIT = 30;
 
 const formatHash = (value) => value.toString(16).padStart(16, "0");
@@ -26,7 +26,7 @@ test("every hash within the maximum distance shares a lookup key", () => {
     fc.property(hashes, bitIndexes, (hash, indexes) => {
       expect(hasSharedKey(hash, flipBits(hash, indexes))).toBe(true);
     }),
-    SEEDED,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -36,7 +36,7 @@ test("hashes are near-duplicates up to exactly the maximum distance", () => {
       const isExpected = indexes.length <= MAX_DUPLICATE_DISTANCE;
       expect(isNearDuplicate(hash, flipBits(hash, indexes))).toBe(isExpected);
     }),
-    SEEDED,
+    PROPERTY_OPTIONS,
   );
 });
 

@@ -1,7 +1,7 @@
 import { webRtcTransport } from "../../../adapters/device/webRtc";
 import { loopbackTransport } from "../../../dev/device/loopbackTransport";
 
-// The in-page half of callTransport.spec.ts, which bundles this file.
+// The browser-side script of callTransport.spec.ts, which bundles this file.
 
 const TRANSPORTS = { loopback: loopbackTransport, webRtc: webRtcTransport };
 

@@ -1,4 +1,4 @@
-/** Runs in the page. Records every captured track, and films `color` or `imageUrl` if given. */
+/** Runs in the page. Records captured tracks. `color` or `imageUrl` replaces the camera's video. */
 function instrumentMedia({ color, imageUrl }) {
   window.capturedTracks = [];
 
@@ -17,10 +17,12 @@ function instrumentMedia({ color, imageUrl }) {
   const { getUserMedia } = MediaDevices.prototype;
   MediaDevices.prototype.getUserMedia = async function (constraints) {
     const stream = await getUserMedia.call(this, constraints);
-    for (const track of color || imageUrl ? stream.getVideoTracks() : []) {
-      track.stop();
-      stream.removeTrack(track);
-      stream.addTrack(createPaintedTrack());
+    if (color || imageUrl) {
+      for (const track of stream.getVideoTracks()) {
+        track.stop();
+        stream.removeTrack(track);
+        stream.addTrack(createPaintedTrack());
+      }
     }
     window.capturedTracks.push(...stream.getTracks());
     return stream;

@@ -9,7 +9,7 @@ export async function nudgeFromDiscover(page, displayName) {
 }
 
 /** Nudges on the server, for a sender who has no page open. */
-export async function nudgeAs(server, sender, { profileId }) {
+export async function sendNudgeAs(server, sender, { profileId }) {
   await server.callAs(sender, "buildBatch");
   return server.callAs(sender, "nudge", { profileId });
 }

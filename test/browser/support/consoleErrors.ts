@@ -1,4 +1,4 @@
-/** Chromium and Firestore log these when a callable refuses or a test cuts the network. */
+/** Chromium and Firestore log these when a callable refuses or a test goes offline. */
 const EXPECTED_ERROR_PATTERNS = [
   /Failed to load resource: the server responded with a status of 4\d\d .*:5001\//,
   /Failed to load resource: net::ERR_(INTERNET_DISCONNECTED|FAILED)/,

@@ -113,7 +113,7 @@ describe.for([
     const matchPath = `matches/${history.activeMatchId}`;
     expect(remainingData[matchPath]).toMatchObject({
       state: "ended",
-      viewerProfileIds: [history.survivor.profileId],
+      viewerProfileIds: [history.remainingMember.profileId],
     });
     expect(findPathsContaining(remainingData, [MESSAGE_BODY])).toContainEqual(
       expect.stringContaining(`${matchPath}/messages/`),

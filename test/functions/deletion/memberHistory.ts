@@ -72,7 +72,7 @@ async function configureDevice(backend, member) {
  * unmatched and a blocked match, a live call, a dismissed report and a photo in every status.
  */
 export async function createMemberHistory(backend) {
-  const [moderator, pausedMatch, survivor, unmatched, blocked, blocker] = await Promise.all([
+  const [moderator, pausedMatch, remainingMember, unmatched, blocked, blocker] = await Promise.all([
     backend.createModerator(),
     backend.createMember({ mode: "hookups" }),
     ...Array.from({ length: 4 }, () => backend.createMember()),
@@ -82,13 +82,13 @@ export async function createMemberHistory(backend) {
   await configureDevice(backend, member);
 
   await backend.callAs(member, "chooseMode", { mode: "hookups" });
-  await completeActiveProfile(backend, member, survivor.details);
-  await backend.callAs(member, "saveLocation", { ...survivor.position, source: "city" });
+  await completeActiveProfile(backend, member, remainingMember.details);
+  await backend.callAs(member, "saveLocation", { ...remainingMember.position, source: "city" });
   await backend.callAs(member, "saveLocation", { ...POSITION, source: "gps" });
   await matchAndMessage(backend, member, pausedMatch);
 
   await switchMode(backend, member, "relationship");
-  await completeActiveProfile(backend, member, survivor.details);
+  await completeActiveProfile(backend, member, remainingMember.details);
   const photoId = await uploadCheckedPhoto(backend, member, { score: 0.5 });
   await backend.callAs(moderator, "rejectPhoto", { photoId, reason: "retouched" });
   await uploadCheckedPhoto(backend, member, { score: 0.5 });
@@ -106,13 +106,13 @@ export async function createMemberHistory(backend) {
   await matchAndMessage(backend, member, blocked);
   await fileReport(backend, member, blocked);
   await backend.callAs(member, "block", { profileId: blocked.profileId });
-  const activeMatchId = await matchAndMessage(backend, member, survivor);
-  await connectCall(backend, member, survivor, activeMatchId);
+  const activeMatchId = await matchAndMessage(backend, member, remainingMember);
+  await connectCall(backend, member, remainingMember, activeMatchId);
 
   const photos = await backend.collections.photos.where("userId", "==", member.userId).get();
   return {
     member,
-    survivor,
+    remainingMember,
     activeMatchId,
     profileIds: Object.values((await backend.readUser(member)).profileIds),
     /** What a report copies or refers to. */

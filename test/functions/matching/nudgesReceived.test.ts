@@ -26,7 +26,7 @@ async function answerNudge(backend, name) {
   return { member, sender, matchId: result?.matchId ?? null };
 }
 
-async function listAnswered(backend, member) {
+async function listAnsweredNudges(backend, member) {
   return (await backend.callAs(member, "listNudgesReceived")).answered;
 }
 
@@ -103,24 +103,24 @@ describe("the answered list", () => {
   test("keeps the band when a passed sender moves", async ({ backend }) => {
     const { member, sender } = await answerNudge(backend, "pass");
     await moveMember(backend, sender, LISBON);
-    expect(await listAnswered(backend, member)).toMatchObject([{ card: { band: "25 km" } }]);
+    expect(await listAnsweredNudges(backend, member)).toMatchObject([{ card: { band: "25 km" } }]);
   });
 
   test("drops a passed sender who leaves the mode", async ({ backend }) => {
     const { member, sender } = await answerNudge(backend, "pass");
     await switchMode(backend, sender, "hookups");
-    expect(await listAnswered(backend, member)).toEqual([]);
+    expect(await listAnsweredNudges(backend, member)).toEqual([]);
   });
 
   test("drops a passed sender who blocks the member", async ({ backend }) => {
     const { member, sender } = await answerNudge(backend, "pass");
     await callOnProfile(backend, sender, "block", member);
-    expect(await listAnswered(backend, member)).toEqual([]);
+    expect(await listAnsweredNudges(backend, member)).toEqual([]);
   });
 
   test("drops a sender whose match has ended", async ({ backend }) => {
     const { member, sender, matchId } = await answerNudge(backend, "nudge");
     await backend.callAs(sender, "unmatch", { matchId });
-    expect(await listAnswered(backend, member)).toEqual([]);
+    expect(await listAnsweredNudges(backend, member)).toEqual([]);
   });
 });

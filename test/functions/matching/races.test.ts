@@ -64,13 +64,13 @@ describe.concurrent("concurrent calls", () => {
     ["a mode switch", "paused", (backend, sender) => switchMode(backend, sender, "hookups")],
   ])(
     "a Nudge that races %s is refused or its match is %s",
-    async ([, state, withdraw], { backend }) => {
+    async ([, state, makeSenderUnavailable], { backend }) => {
       const pairs = await insertIsolatedPairs(backend, 4);
       for (const [first, second] of pairs) await insertNudges(backend, [first], second);
       const outcomes = await Promise.all(
         pairs.map(async ([first, second]) => {
           const outcome = getOutcome(callOnProfile(backend, second, "nudge", first));
-          await withdraw(backend, first, second);
+          await makeSenderUnavailable(backend, first, second);
           return outcome;
         }),
       );

@@ -11,7 +11,7 @@ async function readUnreadCount(backend, matchId, { profileId }) {
   return (await backend.readMatch(matchId)).unreadCounts[profileId];
 }
 
-function markRead(backend, reader, { matchId, clientId }) {
+function markMessagesRead(backend, reader, { matchId, clientId }) {
   return backend.callAs(reader, "markMessagesRead", { matchId, lastClientId: clientId });
 }
 
@@ -55,7 +55,7 @@ describe("handleMessageCreated", () => {
 
   test("neither counts nor pushes a message that was read first", async ({ backend, pair }) => {
     const message = await insertMessage(backend, pair.matchId, pair.theo);
-    await markRead(backend, pair.maya, message);
+    await markMessagesRead(backend, pair.maya, message);
     await handleMessageCreated(backend, message);
 
     expect(await readUnreadCount(backend, pair.matchId, pair.maya)).toBe(0);
@@ -66,7 +66,7 @@ describe("handleMessageCreated", () => {
     const message = await insertMessage(backend, pair.matchId, pair.theo);
     await Promise.all([
       handleMessageCreated(backend, message),
-      markRead(backend, pair.maya, message),
+      markMessagesRead(backend, pair.maya, message),
     ]);
     expect(await readUnreadCount(backend, pair.matchId, pair.maya)).toBe(0);
   });
@@ -106,7 +106,7 @@ describe("markMessagesRead", () => {
     await insertMessage(backend, matchId, maya, { body: "Own", ageMs: 2 });
     const lastShown = await insertMessage(backend, matchId, theo, { body: "Last shown", ageMs: 1 });
     await insertMessage(backend, matchId, theo, { body: "Not shown" });
-    await markRead(backend, maya, lastShown);
+    await markMessagesRead(backend, maya, lastShown);
 
     const marked = (await readMessages(backend, matchId)).filter(({ readAt }) => readAt);
     expect(marked.map(({ body }) => body)).toEqual(["Received", "Last shown"]);
@@ -116,9 +116,9 @@ describe("markMessagesRead", () => {
   test("keeps the time of the first read", async ({ backend, pair: { maya, theo, matchId } }) => {
     const message = await insertMessage(backend, matchId, theo);
     const firstReadMs = backend.clock.now();
-    await markRead(backend, maya, message);
+    await markMessagesRead(backend, maya, message);
     backend.clock.advanceTime(1000);
-    await markRead(backend, maya, message);
+    await markMessagesRead(backend, maya, message);
 
     expect((await readMessages(backend, matchId))[0].readAt.toMillis()).toBe(firstReadMs);
   });
@@ -126,7 +126,7 @@ describe("markMessagesRead", () => {
   test("refuses a stranger", async ({ backend, pair: { theo, matchId } }) => {
     const message = await insertMessage(backend, matchId, theo);
     const stranger = await backend.createMember();
-    await expect(markRead(backend, stranger, message)).rejects.toThrow("match_unavailable");
+    await expect(markMessagesRead(backend, stranger, message)).rejects.toThrow("match_unavailable");
   });
 
   test("refuses a paused match as it does a missing one", async ({ backend, pair }) => {
@@ -134,7 +134,11 @@ describe("markMessagesRead", () => {
     await switchMode(backend, pair.theo, "hookups");
     const missing = { ...message, matchId: `${randomUUID()}_${randomUUID()}` };
 
-    await expect(markRead(backend, pair.maya, message)).rejects.toThrow("match_unavailable");
-    await expect(markRead(backend, pair.maya, missing)).rejects.toThrow("match_unavailable");
+    await expect(markMessagesRead(backend, pair.maya, message)).rejects.toThrow(
+      "match_unavailable",
+    );
+    await expect(markMessagesRead(backend, pair.maya, missing)).rejects.toThrow(
+      "match_unavailable",
+    );
   });
 });

@@ -15,9 +15,9 @@ import {
 } from "../../support/moderation";
 import { test } from "./fixtures";
 
-async function listIds(backend, moderator, name, cursor = null) {
+async function listIdsOfAllPages(backend, moderator, name, cursor = null) {
   const { items, nextCursor } = await backend.callAs(moderator, name, { cursor });
-  const laterIds = nextCursor ? await listIds(backend, moderator, name, nextCursor) : [];
+  const laterIds = nextCursor ? await listIdsOfAllPages(backend, moderator, name, nextCursor) : [];
   return [...items.map(({ id }) => id), ...laterIds];
 }
 
@@ -36,7 +36,7 @@ describe("the report queue", () => {
     }
 
     const expected = [reportIds.underage, reportIds.scam, reportIds.other];
-    expect(await listIds(backend, moderator, "listReports")).toEqual(expected);
+    expect(await listIdsOfAllPages(backend, moderator, "listReports")).toEqual(expected);
   });
 
   test("counts open cases only", async ({ backend, reporter, reported, moderator }) => {
@@ -67,7 +67,7 @@ describe("the report queue", () => {
     const { items, nextCursor } = await backend.callAs(moderator, "listReports");
     await decideCase(backend, moderator, items[0].id, { action: "dismiss" });
 
-    const laterIds = await listIds(backend, moderator, "listReports", nextCursor);
+    const laterIds = await listIdsOfAllPages(backend, moderator, "listReports", nextCursor);
     expect(laterIds).toEqual(reportIds.slice(QUEUE_PAGE_SIZE));
   });
 });
@@ -213,7 +213,7 @@ describe.for(["reporter", "reported member"])("a moderator who is the %s", (part
   test("does not see the case in the queue or its count", async ({ backend }) => {
     const { moderator } = await createOwnCase(backend);
 
-    expect(await listIds(backend, moderator, "listReports")).toEqual([]);
+    expect(await listIdsOfAllPages(backend, moderator, "listReports")).toEqual([]);
     expect(await backend.callAs(moderator, "countReports")).toMatchObject({ openCount: 0 });
   });
 
@@ -253,7 +253,7 @@ describe("listDecisions", () => {
       }
     });
 
-    const decisionIds = await listIds(backend, moderator, "listDecisions");
+    const decisionIds = await listIdsOfAllPages(backend, moderator, "listDecisions");
     expect(decisionIds).toHaveLength(decisionCount);
     expect(new Set(decisionIds).size).toBe(decisionCount);
   });
@@ -262,7 +262,7 @@ describe("listDecisions", () => {
     const moderator = await backend.createMember({ role: "moderator" });
     await sanctionMember(backend, moderator, { action: "warn" });
 
-    expect(await listIds(backend, moderator, "listDecisions")).toEqual([]);
+    expect(await listIdsOfAllPages(backend, moderator, "listDecisions")).toEqual([]);
   });
 });
 

@@ -4,7 +4,7 @@ import { DaylitError } from "../../../domain/errors";
 import { CALLABLE_RESULTS } from "./callableResults";
 import { ACCOUNTS, INCOMING_CALL, MATCH, MESSAGE, OUTGOING_CALL } from "./documents";
 
-function createBackend(account, callableResults) {
+function createFakeBackend(account, callableResults) {
   const watchedValues = {
     userId: account?.user.id,
     account,
@@ -32,7 +32,7 @@ function createBackend(account, callableResults) {
 }
 
 /** Connects at once. The streams and the video view are those of react-native-webrtc. */
-function createCallTransport() {
+function createFakeCallTransport() {
   const localStream = new MediaStream();
   const remoteStream = new MediaStream();
 
@@ -51,9 +51,9 @@ export function createFakeServices({
   pushPermission = "denied",
 } = {}) {
   return {
-    backend: createBackend(account, { ...CALLABLE_RESULTS, ...callableResults }),
+    backend: createFakeBackend(account, { ...CALLABLE_RESULTS, ...callableResults }),
     pushService: { getPermission: async () => pushPermission, onReceive: () => () => {} },
-    callTransport: createCallTransport(),
+    callTransport: createFakeCallTransport(),
     supportEmail: "support@example.com",
   };
 }
