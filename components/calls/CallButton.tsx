@@ -8,7 +8,7 @@ import Touchable from "../kit/Touchable";
 const TONES = {
   plain: { color: "page", background: "callControl" },
   selected: { color: "text", background: "page" },
-  accept: { color: "page", background: "success" },
+  accept: { color: "success", background: "page" },
   end: { color: "page", background: "danger" },
 } as const;
 

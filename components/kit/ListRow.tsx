@@ -29,7 +29,9 @@ export default function ListRow({
     <>
       {icon && <Icon name={icon} color={isDestructive ? "danger" : "accent"} />}
       <View style={styles.text}>
-        <AppText color={isDestructive ? "danger" : "text"}>{label}</AppText>
+        <AppText color={isDestructive ? "danger" : "text"} style={styles.label}>
+          {label}
+        </AppText>
         {description !== undefined && (
           <AppText variant="help" color="muted">
             {description}
@@ -58,5 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.field,
   },
+  // A right-to-left name would otherwise be aligned apart from its description.
+  label: { textAlign: "left" },
   text: { flex: 1, paddingVertical: spacing.md },
 });

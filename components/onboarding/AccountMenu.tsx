@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useAccount } from "../../context/SessionContext";
+import Button from "../kit/Button";
 import IconButton from "../kit/IconButton";
 import ListRow from "../kit/ListRow";
 import Sheet from "../kit/Sheet";
@@ -45,6 +46,7 @@ export default function AccountMenu() {
             isDestructive
             onPress={() => openScreen("DeleteAccount")}
           />
+          <Button label="Cancel" variant="text" onPress={closeSheet} />
         </Sheet>
       )}
     </>

@@ -36,24 +36,12 @@ export default function SwitchModeScreen() {
     <Screen
       title="Switch mode"
       footer={
-        <>
-          {!isCoolingDown && (
-            <TextField
-              label={`Type ${SWITCH_CONFIRMATION} to confirm`}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              returnKeyType="done"
-              value={confirmation}
-              onChangeText={setConfirmation}
-            />
-          )}
-          <Button
-            label={`Switch to ${nextName}`}
-            isDisabled={isCoolingDown || !switchConfirmationSchema.safeParse(confirmation).success}
-            isLoading={switchMode.isPending}
-            onPress={() => switchMode.mutate({ mode, confirmation })}
-          />
-        </>
+        <Button
+          label={`Switch to ${nextName}`}
+          isDisabled={isCoolingDown || !switchConfirmationSchema.safeParse(confirmation).success}
+          isLoading={switchMode.isPending}
+          onPress={() => switchMode.mutate({ mode, confirmation })}
+        />
       }
     >
       <AppText role="heading" variant="headline" color="accent">
@@ -83,6 +71,17 @@ export default function SwitchModeScreen() {
             : `If you switch now, your next switch can be on ${formatDate(nowMs + MODE_SWITCH_COOLDOWN_DAYS * DAY_MS)}.`
         }
       />
+      {/* Below the explanations, so that a short phone has to scroll past all three. */}
+      {!isCoolingDown && (
+        <TextField
+          label={`Type ${SWITCH_CONFIRMATION} to confirm`}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="done"
+          value={confirmation}
+          onChangeText={setConfirmation}
+        />
+      )}
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ export default function ReportScreen({ route }: ScreenProps<"Report">) {
   return (
     <Screen title={`Report ${displayName}`} footer={footer}>
       <View>
-        <AppText role="heading" variant="headline">
+        <AppText role="heading" variant="headline" color="accent">
           What happened?
         </AppText>
         <AppText color="muted">{"We won't tell them who reported them."}</AppText>
