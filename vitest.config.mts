@@ -6,6 +6,8 @@ export default defineConfig({
     // A collision between transactions costs about 3 s on the emulator.
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // The default is one worker on two cores, which idles while the emulator holds a lock.
+    maxWorkers: 4,
     projects: [
       {
         extends: true,
