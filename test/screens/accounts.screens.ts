@@ -15,29 +15,27 @@ import {
 import { createMatchedPair } from "../support/messages";
 import { getIncorrectCode } from "../support/signIn";
 
-const ALL_SIZES = { allSizes: true };
-
 const pressButton = (page, name) => page.getByRole("button", { name }).click();
 
 test("sign-in", async ({ server, openApp }) => {
   const page = await openApp();
   await addVirtualAuthenticator(page);
-  await captureWithText(page, "Real photos.", "welcome", ALL_SIZES);
+  await captureWithText(page, "Real photos.", "welcome");
 
   await page.getByLabel("Your e-mail address").fill("maya@daylit");
   await pressButton(page, "E-mail me a code");
   await pressButton(page, "Sign in with a passkey");
-  await captureWithText(page, "was cancelled", "welcome-errors", ALL_SIZES);
+  await captureWithText(page, "was cancelled", "welcome-errors");
 
   const code = await requestCode(page, server, "maya.ferreira@daylit.test");
   const codeField = page.getByLabel("Sign-in code");
   await codeField.fill("042");
-  await captureScreen(page, "code-entry", ALL_SIZES);
+  await captureScreen(page, "code-entry");
   await codeField.fill(getIncorrectCode(code));
   await captureWithText(page, "That code isn't right.", "code-entry-incorrect");
 
   await codeField.fill(code);
-  await captureWithText(page, "When were you born?", "age-terms", ALL_SIZES);
+  await captureWithText(page, "When were you born?", "age-terms");
   await pressButton(page, "Create my account");
   await captureWithText(page, "Enter your date of birth.", "age-terms-incomplete");
   await submitAgeAndTerms(page, `${new Date().getFullYear() - 17}-01-01`);
@@ -47,7 +45,7 @@ test("sign-in", async ({ server, openApp }) => {
 test("settings", async ({ server, openAs }) => {
   const page = await openAs(await server.createMember());
   await openTab(page, "Settings");
-  await captureWithText(page, "New matches", "settings", ALL_SIZES);
+  await captureWithText(page, "New matches", "settings");
 
   for (const [row, heading, name] of [
     ["Safety advice", "Look after yourself", "safety-advice"],
@@ -64,7 +62,7 @@ test("settings", async ({ server, openAs }) => {
   await clickSheetButton(page, "Cancel");
 
   await pressButton(page, "Delete account");
-  await captureWithText(page, "Before you go", "delete-account", ALL_SIZES);
+  await captureWithText(page, "Before you go", "delete-account");
   await pressButton(page, "Delete my account");
   await goOffline(page);
   await clickSheetButton(page, "Delete for good");
@@ -93,7 +91,7 @@ test("blocked people", async ({ server, openAs }) => {
     await server.callAs(member, "block", { profileId });
   }
   await pressButton(page, "Blocked people");
-  await captureWithText(page, "Theo", "blocked", ALL_SIZES);
+  await captureWithText(page, "Theo", "blocked");
   await pressButton(page, "Unblock Theo");
   await captureWithText(page, "Unblock Theo?", "blocked-unblock");
 });
@@ -108,7 +106,7 @@ test("passkeys", async ({ server, openAs }) => {
   await pressButton(page, "Add a passkey");
   await expect(page.getByText("Passkey added.")).toBeVisible();
   await expect(page.getByText("Passkey added.")).not.toBeInViewport();
-  await captureWithText(page, "Web browser", "passkeys", ALL_SIZES);
+  await captureWithText(page, "Web browser", "passkeys");
   await pressButton(page, "Add a passkey");
   await captureWithText(page, "already has a passkey", "passkeys-duplicate");
   await pressButton(page, "Remove the Web browser passkey");

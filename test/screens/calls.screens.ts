@@ -32,13 +32,13 @@ test("a call from ringing to its end", async ({ server, openAs }) => {
 
   await connectCall(maya, theo);
   await expect(maya.getByRole("timer")).not.toHaveText(/00:0[01]/);
-  await captureScreen(maya, "call-connected", { allSizes: true });
+  await captureScreen(maya, "call-connected");
   await clickButton(theo, "Mute");
   await captureWhenVisible(theo, "Unmute", "call-muted");
   await clickButton(theo, "Block or report");
   await captureWhenVisible(theo, "Report", "call-safety-menu");
   await clickButton(theo, "Report");
-  await captureWhenVisible(maya, "Call ended", "call-ended", { allSizes: true });
+  await captureWhenVisible(maya, "Call ended", "call-ended");
   await clickButton(maya, "Done");
 
   await connectCall(maya, theo);
@@ -53,7 +53,7 @@ test("calls that cannot start", async ({ server, openAs }) => {
   const page = await openAs(pair.caller, { ...cameraOptions, permissions: [] });
   await openChat(page, "Theo");
   await clickButton(page, "Video call");
-  await captureWhenVisible(page, "Open Settings", "call-permission-denied", { allSizes: true });
+  await captureWhenVisible(page, "Open Settings", "call-permission-denied");
 
   await page.context().grantPermissions(cameraOptions.permissions);
   await pair.connectCall();
@@ -83,9 +83,9 @@ test("a caller with a long name", async ({ server, openAs }) => {
   const pair = await createCallPair(server, { caller });
   const page = await openAs(pair.callee, await buildPortraitCameraOptions("Theo"));
   const reference = await pair.startCall();
-  await captureWhenVisible(page, "Block or report", "call-incoming-long-name", { allSizes: true });
+  await captureWhenVisible(page, "Block or report", "call-incoming-long-name");
   await server.callAs(caller, "endCall", reference);
 
   await connectLoopbackCall(page, server, pair);
-  await captureScreen(page, "call-connected-long-name", { allSizes: true });
+  await captureScreen(page, "call-connected-long-name");
 });

@@ -46,16 +46,16 @@ test("Matches and Chat", async ({ server, openAs }) => {
 
   await openTab(page, "Matches");
   await expect(getMatchRow(page, "Deleted user")).toContainText("Lovely to meet you");
-  await captureScreen(page, "matches", { allSizes: true });
+  await captureScreen(page, "matches");
 
   await openChat(page, "Deleted user");
   await captureScreen(page, "chat-deleted-user");
   await goBack();
 
   await openChat(page, LONG_NAME);
-  await captureScreen(page, "chat-calls", { allSizes: true });
+  await captureScreen(page, "chat-calls");
   await getMessageInput(page).fill("A very long story. ".repeat(106));
-  await captureScreen(page, "chat-too-long", { allSizes: true });
+  await captureScreen(page, "chat-too-long");
   await goBack();
 
   await openChat(page, "Theo");
@@ -65,7 +65,7 @@ test("Matches and Chat", async ({ server, openAs }) => {
   await goOffline(page);
   await sendText(page, "Deal. Eight o'clock?");
   await expect(page.getByText(NOT_SENT_TEXT)).toBeVisible();
-  await captureScreen(page, "chat", { allSizes: true });
+  await captureScreen(page, "chat");
   await page.getByText(NOT_SENT_TEXT).click({ delay: 800 });
   await captureScreen(page, "chat-delete-unsent");
   await page.getByRole("button", { name: "Cancel" }).click();
@@ -85,7 +85,7 @@ test("a new chat that ends", async ({ server, openAs }) => {
 
   await server.callAs(theo, "unmatch", { matchId });
   await expect(page.getByText(UNAVAILABLE_TEXT)).toBeVisible();
-  await captureScreen(page, "chat-unavailable", { allSizes: true });
+  await captureScreen(page, "chat-unavailable");
   await page.getByRole("button", { name: "Back to Matches" }).click();
   await captureScreen(page, "matches-empty");
 });
@@ -108,7 +108,7 @@ test("Matches loading and failing", async ({ server, openAs }) => {
 test("notification prompt and toggles", async ({ server, openAs }) => {
   const page = await openAs(await server.createMember(), { showPrompts: true });
   await expect(page.getByText("Know when someone says hello")).toBeVisible();
-  await captureScreen(page, "notifications-prompt", { allSizes: true });
+  await captureScreen(page, "notifications-prompt");
 
   const settingsPage = await openAs(await server.createMember());
   await openTab(settingsPage, "Settings");

@@ -16,9 +16,9 @@ test("Discover to a match", async ({ server, openAs }) => {
   const page = await openAs(maya);
 
   await expect(getCards(page, "Theo")).toBeVisible();
-  await captureScreen(page, "discover", { allSizes: true });
+  await captureScreen(page, "discover");
   await getCards(page, "Theo").click();
-  await captureScreen(page, "profile-detail", { allSizes: true });
+  await captureScreen(page, "profile-detail");
   await page.getByRole("button", { name: "Block" }).click();
   await captureScreen(page, "block-sheet");
   await page.getByRole("button", { name: "Cancel" }).click();
@@ -26,20 +26,20 @@ test("Discover to a match", async ({ server, openAs }) => {
   const ownCard = page.waitForResponse("**/previewCard");
   await page.getByRole("button", { name: /^Nudge · / }).click();
   await ownCard;
-  await captureScreen(page, "match-moment", { allSizes: true });
+  await captureScreen(page, "match-moment");
   await page.getByRole("button", { name: "Later" }).click();
 
   await sendNudgeAs(server, ines, maya);
   await openTab(page, "Nudges");
   await expect(page.getByText("1 person nudged you")).toBeVisible();
-  await captureScreen(page, "nudges-received", { allSizes: true });
+  await captureScreen(page, "nudges-received");
 
   await page.getByRole("button", { name: "Matched" }).click();
   await page
     .getByRole("button", { name: /Theo.*profile/ })
     .first()
     .click();
-  await captureScreen(page, "match-profile", { allSizes: true });
+  await captureScreen(page, "match-profile");
   await page.getByRole("button", { name: "Unmatch" }).click();
   await captureScreen(page, "unmatch-sheet");
   await server.callAs(theo, "block", { profileId: maya.profileId });
@@ -57,15 +57,15 @@ test("the longest texts with no Nudges left", async ({ server, openAs }) => {
   const page = await openAs(maya);
 
   await expect(getCards(page)).toHaveCount(1);
-  await captureScreen(page, "discover-long-text", { allSizes: true });
+  await captureScreen(page, "discover-long-text");
   await getCards(page).click();
-  await captureScreen(page, "profile-detail-no-nudges", { allSizes: true });
+  await captureScreen(page, "profile-detail-no-nudges");
 });
 
 test("empty states", async ({ server, openAs }) => {
   const page = await openAs(await server.createMember());
   await expect(page.getByText("No one nearby yet")).toBeVisible();
-  await captureScreen(page, "discover-no-one", { allSizes: true });
+  await captureScreen(page, "discover-no-one");
   await openTab(page, "Nudges");
   await expect(page.getByText("No new Nudges")).toBeVisible();
   await captureScreen(page, "nudges-empty");
@@ -75,7 +75,7 @@ test("empty states", async ({ server, openAs }) => {
   await getCards(page, "Theo").click();
   await page.getByRole("button", { name: "Pass" }).click();
   await expect(page.getByText("That's everyone for today.")).toBeVisible();
-  await captureScreen(page, "discover-done", { allSizes: true });
+  await captureScreen(page, "discover-done");
 });
 
 test("loading and error states", async ({ server, openAs }) => {
@@ -100,14 +100,14 @@ test("the member's profile and Switch Mode", async ({ server, openAs }) => {
   const page = await openAs(await server.createMember());
   await openTab(page, "Profile");
   await expect(getCards(page, "Maya")).toBeVisible();
-  await captureScreen(page, "profile", { allSizes: true });
+  await captureScreen(page, "profile");
   await page.getByRole("button", { name: "Edit profile" }).click();
-  await captureScreen(page, "profile-edit", { allSizes: true });
+  await captureScreen(page, "profile-edit");
   await page.getByRole("button", { name: "Back" }).click();
 
   await page.getByRole("button", { name: "Switch mode" }).click();
   await page.getByLabel("Type SWITCH to confirm").fill("SWITCH");
-  await captureScreen(page, "switch-mode", { allSizes: true });
+  await captureScreen(page, "switch-mode");
   await page.getByRole("button", { name: "Switch to Hookups" }).click();
   await expect(page.getByText("This is your Hookups profile.")).toBeVisible();
   await captureScreen(page, "profile-setup-second-mode");

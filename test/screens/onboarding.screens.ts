@@ -5,7 +5,7 @@ import { captureScreen, drawPictures, expect, test } from "../browser/support";
 test("onboarding", async ({ server, openAs }) => {
   const page = await openAs(await server.createAccount(), { permissions: [] });
   await page.getByRole("radio", { name: "Relationship" }).click();
-  await captureScreen(page, "mode-choice", { allSizes: true });
+  await captureScreen(page, "mode-choice");
   await page.getByRole("button", { name: "Account" }).click();
   await captureScreen(page, "onboarding-account-menu");
   await page.keyboard.press("Escape");
@@ -14,7 +14,7 @@ test("onboarding", async ({ server, openAs }) => {
   await page.getByRole("button", { name: "Continue" }).click();
   await choosePhotos(page, await drawPictures("Maya"));
   await expect(page.getByText("Checking", { exact: true })).toBeVisible();
-  await captureScreen(page, "profile-setup", { allSizes: true });
+  await captureScreen(page, "profile-setup");
   await page.getByRole("button", { name: "Continue" }).click();
   await expect(page.getByText("Add the name people should call you.")).toBeVisible();
   await captureScreen(page, "profile-setup-errors");
@@ -27,20 +27,20 @@ test("onboarding", async ({ server, openAs }) => {
   });
   await page.reload();
   await page.getByRole("slider", { name: "Distance" }).scrollIntoViewIfNeeded();
-  await captureScreen(page, "profile-setup-preferences", { allSizes: true });
+  await captureScreen(page, "profile-setup-preferences");
 
   await page.getByRole("button", { name: "Continue" }).click();
   await expect(page.getByText("Roughly where are you?")).toBeVisible();
-  await captureScreen(page, "location-prompt", { allSizes: true });
+  await captureScreen(page, "location-prompt");
   await page.getByRole("button", { name: "Use my location" }).click();
   await page.getByRole("textbox", { name: "City" }).fill("Atlantis");
   await captureScreen(page, "city-search-empty");
   await page.getByRole("textbox", { name: "City" }).fill("port");
-  await captureScreen(page, "city-search", { allSizes: true });
+  await captureScreen(page, "city-search");
 
   await page.getByRole("button", { name: "Porto Portugal" }).click();
   await expect(page.getByText("We're checking your photo")).toBeVisible();
-  await captureScreen(page, "discover-photo-checking", { allSizes: true });
+  await captureScreen(page, "discover-photo-checking");
 });
 
 test("opening the app without a connection", async ({ server, openAs }) => {

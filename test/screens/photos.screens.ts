@@ -36,7 +36,7 @@ test("photo editor: statuses and sheets", async ({ server, openAs }) => {
   const page = await openAs(member);
   await openPhotoEditor(page);
   await expect(getPhotoTile(page, 3, "Rejected").locator("img")).toBeVisible();
-  await captureScreen(page, "photos-statuses", { allSizes: true });
+  await captureScreen(page, "photos-statuses");
 
   await captureSheet(page, "Add a photo", "photos-add");
   await captureSheet(page, "Photo 3, Rejected", "photos-move");
@@ -82,7 +82,7 @@ test("photo queue: review", async ({ server, openAs }) => {
 
   const page = await openPhotoQueue(server, openAs);
   await expect(page.getByText("One clear face")).toBeVisible();
-  await captureScreen(page, "photo-queue", { allSizes: true });
+  await captureScreen(page, "photo-queue");
   await captureSheet(page, "Reject", "photo-queue-reject");
 
   await page.getByRole("button", { name: "Zoom in on the photo" }).click();
@@ -91,7 +91,7 @@ test("photo queue: review", async ({ server, openAs }) => {
   await page.getByRole("button", { name: "Close" }).click();
 
   await page.getByRole("button", { name: "Skip" }).click();
-  await captureScreen(page, "photo-queue-long-name", { allSizes: true });
+  await captureScreen(page, "photo-queue-long-name");
   await page.getByRole("button", { name: "Skip" }).click();
   await expect(page.getByText("End of the queue")).toBeVisible();
   await captureScreen(page, "photo-queue-end");

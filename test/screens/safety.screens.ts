@@ -15,7 +15,6 @@ import {
 import { createMatchedPair } from "../support/messages";
 import { decideCase, fileReport, insertThread, sanctionMember } from "../support/moderation";
 
-const ALL_SIZES = { allSizes: true };
 const MODERATOR = { role: "moderator", email: "rui@daylit.test" };
 const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen 🌻🌻";
 
@@ -59,7 +58,7 @@ async function createQueue(server, moderator) {
 test("report form", async ({ server, openAs }) => {
   const page = await openAs((await createConversation(server)).maya);
   await openReportFromChat(page, "Theo");
-  await captureWithText(page, "What happened?", "safety-report", ALL_SIZES);
+  await captureWithText(page, "What happened?", "safety-report");
   await clickButton(page, "Send report");
   await captureWithText(page, "Choose the reason", "safety-report-invalid");
   await page.getByRole("radio", { name: "Scam" }).click();
@@ -67,7 +66,7 @@ test("report form", async ({ server, openAs }) => {
   await page.getByRole("listitem").last().scrollIntoViewIfNeeded();
   await captureWithText(page, "Messages we'll attach", "safety-report-preview");
   await clickButton(page, "Send report");
-  await captureWithText(page, "Thank you", "safety-report-sent", ALL_SIZES);
+  await captureWithText(page, "Thank you", "safety-report-sent");
   await clickButton(page, "Block them too");
   await captureWithText(page, "Block Theo?", "safety-report-block");
 });
@@ -88,18 +87,18 @@ test("past matches", async ({ server, openAs }) => {
   await server.callAs(theo, "unmatch", { matchId });
   await server.callAs(longNamed, "unmatch", { matchId: await server.createMatch(maya, longNamed) });
   await clickButton(page, "Report a past match");
-  await captureWithText(page, "Matched on", "safety-past", ALL_SIZES);
+  await captureWithText(page, "Matched on", "safety-past");
 });
 
 test("notices", async ({ server, openAs }) => {
   const { maya, theo } = await createMatchedPair(server);
   await sanctionMember(server, theo, { action: "warn", reason: "scam" });
   const page = await openAs(theo);
-  await captureWithText(page, "received a warning", "safety-notice-warning", ALL_SIZES);
+  await captureWithText(page, "received a warning", "safety-notice-warning");
   await fileReport(server, maya, theo, { reason: "underage" });
   await captureWithText(page, "under review", "safety-notice-hold");
   await sanctionMember(server, theo, { action: "suspend", dayCount: 7 });
-  await captureWithText(page, "is suspended", "safety-notice-suspension", ALL_SIZES);
+  await captureWithText(page, "is suspended", "safety-notice-suspension");
   await sanctionMember(server, theo, { action: "ban", reason: "fake_photos" });
   await captureWithText(page, "is banned", "safety-notice-ban");
 });
@@ -123,11 +122,11 @@ test("console queue", async ({ server, openAs }) => {
 
   await createQueue(server, moderator);
   await clickButton(page, "Back");
-  await captureWithText(page, "Waiting 5 hours", "safety-queue", ALL_SIZES);
+  await captureWithText(page, "Waiting 5 hours", "safety-queue");
   await clickButton(page, "More");
   await captureWithText(page, "Set up a dating profile", "safety-console-menu");
   await clickButton(page, "Recent decisions");
-  await captureWithText(page, "Report dismissed", "safety-decisions", ALL_SIZES);
+  await captureWithText(page, "Report dismissed", "safety-decisions");
 });
 
 test("console case", async ({ server, openAs }) => {
@@ -135,7 +134,7 @@ test("console case", async ({ server, openAs }) => {
   await createQueue(server, moderator);
   const page = await openAs(moderator);
   await clickButton(page, /Maximiliana/);
-  await captureWithText(page, "Report 1 of 2", "safety-case-repeated", ALL_SIZES);
+  await captureWithText(page, "Report 1 of 2", "safety-case-repeated");
   await clickButton(page, "Read the next report");
   await clickButton(page, "Dismiss");
   await clickButton(page, "Dismiss report");
@@ -144,7 +143,7 @@ test("console case", async ({ server, openAs }) => {
   await clickButton(page, "Back");
 
   await clickButton(page, /Theo/);
-  await captureWithText(page, "Attached messages", "safety-case", ALL_SIZES);
+  await captureWithText(page, "Attached messages", "safety-case");
   await page.getByRole("link", { name: "Take down" }).first().click();
   await page.getByRole("radio", { name: "Someone else's photo" }).click();
   await captureScreen(page, "safety-case-take-down");
@@ -154,7 +153,7 @@ test("console case", async ({ server, openAs }) => {
   await captureWithText(page, "Their record", "safety-case-records");
   await clickButton(page, "Take action");
   await page.getByRole("radio", { name: "Suspend" }).click();
-  await captureWithText(page, "7 days", "safety-case-suspend", ALL_SIZES);
+  await captureWithText(page, "7 days", "safety-case-suspend");
 });
 
 test("console appeal", async ({ server, openAs }) => {

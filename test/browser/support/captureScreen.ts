@@ -33,20 +33,19 @@ async function writeScreenshot(page, fileName, viewport) {
 }
 
 /**
- * Writes artifacts/screens/`name`.png and fails the test on a serious or critical axe finding.
- * `allSizes` also writes `name`.small.png and `name`.desktop.png.
+ * Writes `name`.png, `name`.small.png and `name`.desktop.png to artifacts/screens, and fails the
+ * test on a serious or critical axe finding.
  */
-export async function captureScreen(page, name, { allSizes = false } = {}) {
+export async function captureScreen(page, name) {
   await writeScreenshot(page, name, VIEWPORTS.phone);
   expect.soft(await findAccessibilityViolations(page), `axe findings on ${name}`).toEqual([]);
-  if (!allSizes) return;
   await writeScreenshot(page, `${name}.small`, VIEWPORTS.small);
   await writeScreenshot(page, `${name}.desktop`, VIEWPORTS.desktop);
   await page.setViewportSize(VIEWPORTS.phone);
 }
 
 /** Waits until `text` is visible, then calls `captureScreen`. */
-export async function captureWithText(page, text, name, options) {
+export async function captureWithText(page, text, name) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name, options);
+  await captureScreen(page, name);
 }
