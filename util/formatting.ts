@@ -1,5 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../domain/time";
 
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF]/;
+
 /** Formats `count` with its noun: "1 photo", "3 photos". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString("en")} ${count === 1 ? singular : plural}`;
@@ -37,5 +39,9 @@ export function formatDateTime(timeMs: number): string {
 }
 
 export function formatNameAndAge({ displayName, age }: { displayName: string; age: number }) {
-  return `${displayName}, ${age}`;
+  // Without isolation, the age is reordered into a right-to-left name.
+  const name = RIGHT_TO_LEFT_CHARACTER.test(displayName)
+    ? `\u2068${displayName}\u2069`
+    : displayName;
+  return `${name}, ${age}`;
 }

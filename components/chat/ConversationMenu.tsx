@@ -4,7 +4,7 @@ import { DELETED_USER_NAME } from "../../constants/reportLabels";
 import type { MatchWithCard } from "../../context/MatchesContext";
 import { useActiveProfile } from "../../context/SessionContext";
 import { getOtherProfileId } from "../../domain/documents/match";
-import { useUnmatch } from "../../hooks/useUnmatch";
+import { useUnmatch } from "../../hooks/safety/useUnmatch";
 import Button from "../kit/Button";
 import ConfirmSheet from "../kit/ConfirmSheet";
 import ListRow from "../kit/ListRow";

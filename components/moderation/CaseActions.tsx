@@ -19,7 +19,7 @@ export default function CaseActions({ reportCase, onSelectSubmission }: CaseActi
   const [action, setAction] = useState<CaseAction | null>(null);
   // The form outlives its sheet, so that closing the sheet to reread the case keeps the note.
   const form = useDecisionForm(reportCase, () => {
-    showToast("Decision saved");
+    showToast("Decision saved.");
     if (navigation.isFocused()) navigation.goBack();
   });
   const isOpen = reportCase.action === null;

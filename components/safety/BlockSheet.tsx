@@ -1,4 +1,4 @@
-import { useBlock } from "../../hooks/useBlock";
+import { useBlock } from "../../hooks/safety/useBlock";
 import type { ProfileTarget } from "../../types/navigation";
 import ConfirmSheet from "../kit/ConfirmSheet";
 

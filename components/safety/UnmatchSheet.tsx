@@ -1,4 +1,4 @@
-import { useUnmatch } from "../../hooks/useUnmatch";
+import { useUnmatch } from "../../hooks/safety/useUnmatch";
 import ConfirmSheet from "../kit/ConfirmSheet";
 
 interface UnmatchSheetProps {

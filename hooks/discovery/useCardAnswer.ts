@@ -29,7 +29,7 @@ export function useCardAnswer({ profileId, displayName }: ProfileCard, onCardRem
     onSuccess: ({ matchId, allowance }) => {
       removeCard(allowance);
       playNudgeHaptic();
-      if (matchId === null) showToast(`You nudged ${displayName}`);
+      if (matchId === null) showToast(`You nudged ${displayName}.`);
     },
     onSettled: refreshBatch,
   });

@@ -11,7 +11,7 @@ export function useLocationSave() {
   const { mutate, isPending, variables } = useCallableMutation("saveLocation");
 
   function finishUpdate() {
-    showToast("Location updated");
+    showToast("Location updated.");
     returnToTabs();
   }
 

@@ -1,9 +1,9 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useAccount } from "../context/SessionContext";
-import { getMatchId } from "../domain/documents/match";
-import { showToast } from "../util/toasts";
-import { useDiscardUnsentText } from "./chat/useDiscardUnsentText";
-import { useCallableMutation } from "./useCallable";
+import { useAccount } from "../../context/SessionContext";
+import { getMatchId } from "../../domain/documents/match";
+import { showToast } from "../../util/toasts";
+import { useDiscardUnsentText } from "../chat/useDiscardUnsentText";
+import { useCallableMutation } from "../useCallable";
 
 export function useBlock(displayName: string, onBlocked: () => void) {
   const queryClient = useQueryClient();
@@ -18,7 +18,7 @@ export function useBlock(displayName: string, onBlocked: () => void) {
       for (const name of ["buildBatch", "listNudgesReceived", "listBlocks"]) {
         void queryClient.invalidateQueries({ queryKey: [name] });
       }
-      showToast(`You blocked ${displayName}`);
+      showToast(`You blocked ${displayName}.`);
       onBlocked();
     },
   });

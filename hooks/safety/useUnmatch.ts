@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { showToast } from "../util/toasts";
-import { useDiscardUnsentText } from "./chat/useDiscardUnsentText";
-import { useCallableMutation } from "./useCallable";
+import { showToast } from "../../util/toasts";
+import { useDiscardUnsentText } from "../chat/useDiscardUnsentText";
+import { useCallableMutation } from "../useCallable";
 
 export function useUnmatch(displayName: string, onUnmatched: () => void) {
   const queryClient = useQueryClient();
@@ -11,7 +11,7 @@ export function useUnmatch(displayName: string, onUnmatched: () => void) {
     onSuccess: (_result, { matchId }) => {
       discardUnsentText(matchId);
       void queryClient.invalidateQueries({ queryKey: ["listNudgesReceived"] });
-      showToast(`You unmatched ${displayName}`);
+      showToast(`You unmatched ${displayName}.`);
       onUnmatched();
     },
   });

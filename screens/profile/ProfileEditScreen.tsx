@@ -15,7 +15,7 @@ export default function ProfileEditScreen({ route }: ScreenProps<"ProfileEdit">)
   // A restored draft of the name or bio would be published without being on screen.
   const editor = useProfileEditor(
     () => {
-      showToast("Profile saved");
+      showToast("Profile saved.");
       closeScreen();
     },
     { keepsDraft: !isPreferencesOnly },

@@ -29,7 +29,7 @@ export default function SwitchModeScreen() {
 
   const [confirmation, setConfirmation] = useState("");
   const switchMode = useCallableMutation("switchMode", {
-    onSuccess: (_result, input) => showToast(`You're now in ${MODE_LABELS[input.mode].name} mode`),
+    onSuccess: (_result, input) => showToast(`You're now in ${MODE_LABELS[input.mode].name} mode.`),
   });
 
   return (

@@ -36,6 +36,10 @@ describe("the birth date picker", () => {
     account: ACCOUNTS.signedOut,
   };
 
+  // The modal picker passes `onChange`, which the native picker warns is deprecated.
+  beforeAll(() => jest.spyOn(console, "warn").mockImplementation(() => {}));
+  afterAll(() => console.warn.mockRestore());
+
   async function pickDate(date) {
     if (Platform.OS === "android") {
       mockAndroidDialogDateChange(date);

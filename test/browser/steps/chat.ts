@@ -1,8 +1,6 @@
 import { expect } from "../support";
 import { clickButton, openTab } from "./controls";
 
-export { getTab } from "./controls";
-
 export const NOT_SENT_TEXT = "Not sent – tap to retry";
 export const UNAVAILABLE_TEXT = "This conversation is no longer available";
 
