@@ -13,12 +13,15 @@ const COMMENT_FORMATS: [generator: string, ...patterns: RegExp[]][] = [
   ["Midjourney", /\bJob ID: [\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/],
   ["Apple Intelligence", /^Apple (Photos Clean Up|Photos Generative Edit|Image Playground)/],
   ["Grok", /^Signature: [A-Za-z\d+/]{64}/],
+  ["AI label", /^(AI.generated( image)?|(made|created|generated|imagined) (with|by) AI)\.?$/i],
   ["AIGC label", /"Label\\?"\s*:/, /"ContentProducer\\?"\s*:/],
   [
     "generation settings",
     /"(seed|prompt|negative_?prompt)"\s*:/i,
     /"(steps|num_inference_steps|sampler(_name)?|cfg_?scale|guidance_scale)"\s*:/i,
   ],
+  ["generation settings", /^ *prompt: /im, /^ *(seed|steps): \d+/im],
+  ["generation settings", /"prompt"\s*:/i, /(text|txt|image|img)[_-]?(2|to)[_-]?(image|img)/i],
 ];
 
 const PNG_KEYWORDS = new Map([

@@ -11,7 +11,7 @@ export const AI_GENERATORS = buildNamePattern([
   "DiffusionBee", "Ideogram", "Leonardo.?AI", "Black Forest Labs", "FLUX\\.\\d", "Recraft", "Grok",
   "Meta AI", "Bing Image Creator", "Image Playground", "Apple Photos (?:Clean Up|Generative Edit)",
   "Dreamina", "Seedream", "Doubao", "Jimeng", "Kling.?AI", "NightCafe", "Civitai", "Artbreeder",
-  "FaceFusion", "DeepFaceLab",
+  "FaceFusion", "DeepFaceLab", "KusArt",
 ]);
 
 // prettier-ignore
