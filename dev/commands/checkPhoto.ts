@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
@@ -6,11 +7,11 @@ import { resolveArgumentPath, runCommand } from "./commandLine";
 
 const USAGE = "Usage: npm run -s check-photo -- [--out DIR] FILE...";
 
-/** Names the copy of `files[index]`. Inputs that share a base name get a number each. */
-function getCopyName(files: string[], index: number): string {
-  const names = files.slice(0, index + 1).map((file) => path.basename(file));
-  const occurrence = names.filter((name) => name === names[index]).length;
-  return occurrence === 1 ? `${names[index]}.webp` : `${names[index]}.${occurrence}.webp`;
+/** Returns `<basePath>.webp`, or the first of `<basePath>.2.webp` and so on that does not exist. */
+function findUnusedPath(basePath: string): string {
+  let copyPath = `${basePath}.webp`;
+  for (let suffix = 2; existsSync(copyPath); suffix++) copyPath = `${basePath}.${suffix}.webp`;
+  return copyPath;
 }
 
 // libheif reports a damaged file with `console.log`, and stdout must hold only JSON lines.
@@ -25,12 +26,12 @@ runCommand(async () => {
   const outputDirectory = values.out && resolveArgumentPath(values.out);
   if (outputDirectory) await mkdir(outputDirectory, { recursive: true });
 
-  for (const [index, file] of files.entries()) {
+  for (const file of files) {
     const startTime = performance.now();
     const { verdict, score, reasons, copies } = await checkLocalPhoto(resolveArgumentPath(file));
     const ms = Math.round(performance.now() - startTime);
     if (outputDirectory && copies) {
-      await writeFile(path.join(outputDirectory, getCopyName(files, index)), copies.full);
+      await writeFile(findUnusedPath(path.join(outputDirectory, path.basename(file))), copies.full);
     }
     process.stdout.write(`${JSON.stringify({ file, verdict, score, reasons, ms })}\n`);
   }

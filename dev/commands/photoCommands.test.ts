@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
+import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { stripVTControlCharacters } from "node:util";
@@ -14,6 +14,7 @@ const FILES = {
   "misnamed/me.jpg": await drawScene("portrait").png().toBuffer(),
   "misnamed/damaged.heic": buildHeic({ properties: [buildBox("irot")] }),
 };
+const EXISTING_FILE_PATH = path.join(directory, "copies/me.jpg.webp");
 let outputLines;
 
 /** Runs a command as npm does when it is typed in `directory`. */
@@ -30,6 +31,8 @@ beforeAll(async () => {
     await mkdir(path.join(directory, path.dirname(name)), { recursive: true });
     await writeFile(path.join(directory, name), contents);
   }
+  await mkdir(path.dirname(EXISTING_FILE_PATH));
+  await writeFile(EXISTING_FILE_PATH, "existing contents");
   const files = ["missing.jpg", ...Object.keys(FILES)];
   ({ stdout: outputLines } = await runScript("dev/commands/checkPhoto.ts", [
     "--out",
@@ -76,7 +79,11 @@ it("prints one JSON line for each file and nothing else", () => {
 
 it("writes a separate copy of each readable file, also when names collide", async () => {
   const names = await readdir(path.join(directory, "copies"));
-  expect(names.sort()).toEqual(["me.jpg.2.webp", "me.jpg.webp"]);
+  expect(names.sort()).toEqual(["me.jpg.2.webp", "me.jpg.3.webp", "me.jpg.webp"]);
+});
+
+it("does not overwrite a file in the output directory", async () => {
+  expect(await readFile(EXISTING_FILE_PATH, "utf8")).toBe("existing contents");
 });
 
 it("counts verdicts by class and by maker in eval-photos", { timeout: 120_000 }, async () => {
