@@ -1,6 +1,7 @@
 import sharp from "sharp";
-import { type Bitmap, renderBitmap } from "./bitmap";
+import { type Bitmap, openBitmap, renderBitmap } from "./bitmap";
 import { readHeifDimensions } from "./containers/heif";
+import { applyOrientation, readUnappliedOrientation, UPRIGHT_ORIENTATION } from "./orientation";
 
 function countPixels({ width, height }: { width: number; height: number }): number {
   return width * height;
@@ -18,7 +19,10 @@ export async function decodeHeic(file: Buffer): Promise<Bitmap> {
       .sort((left, right) => countPixels(right) - countPixels(left));
     if (!image) throw new Error(`No image in the HEIC has at most ${validatedPixelCount} pixels`);
     const { data, width, height } = await image.decode();
-    return await renderBitmap(sharp(data, { raw: { width, height, channels: 4 } }));
+    const bitmap = await renderBitmap(sharp(data, { raw: { width, height, channels: 4 } }));
+    const orientation = readUnappliedOrientation(file);
+    if (orientation === UPRIGHT_ORIENTATION) return bitmap;
+    return await renderBitmap(await applyOrientation(openBitmap(bitmap), orientation));
   } finally {
     images.dispose();
   }

@@ -1,3 +1,5 @@
+import { parseMetaBoxes, parsePropertyBoxes } from "./containers/heif";
+
 export type ImageFormat = "jpeg" | "png" | "webp" | "heic" | "avif";
 
 const HEIC_BRANDS = ["heic", "heix", "hevc", "hevx"];
@@ -19,7 +21,10 @@ export function detectImageFormat(file: Buffer): ImageFormat | null {
   if (!signature.startsWith("ftyp", 4)) return null;
   const brands = readBrands(file);
   if (brands.some((brand) => AVIF_BRANDS.includes(brand))) return "avif";
-  return brands.some((brand) => HEIC_BRANDS.includes(brand)) ? "heic" : null;
+  if (brands.some((brand) => HEIC_BRANDS.includes(brand))) return "heic";
+  // libheif gives a tiled image only the generic HEIF brands, which name no codec.
+  const hasHevcImage = parsePropertyBoxes(parseMetaBoxes(file)).some(({ type }) => type === "hvcC");
+  return hasHevcImage ? "heic" : null;
 }
 
 /** Returns a `Buffer` that shares the memory of `bytes`. */

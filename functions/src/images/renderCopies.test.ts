@@ -62,6 +62,16 @@ describe("orientation", () => {
     await expectColor(file, RED, { y: 0.25 });
     await expectColor(file, BLUE, { y: 0.75 });
   });
+
+  it("rotates a tiled HEIC whose rotation is in EXIF alone", async () => {
+    const file = buildHeic({ exif: { orientation: 6 } });
+    await expectColor(file, RED, { y: 0.25 });
+    await expectColor(file, BLUE, { y: 0.75 });
+  });
+
+  it("ignores a HEIC's invalid EXIF orientation", async () => {
+    await expectColor(buildHeic({ exif: { orientation: 9 } }), BLUE, { x: 0.75 });
+  });
 });
 
 describe("colour", () => {

@@ -35,6 +35,12 @@ describe.each(Object.entries(FILES))("a %s file", (format, file) => {
   });
 });
 
+it("identifies a HEIC that has only the generic HEIF brands", async () => {
+  const fileType = buildBox("ftyp", "mif1", encodeUint32(0), "mif1miaf");
+  const file = joinBytes(fileType, FILES.heic.subarray(fileType.length));
+  expect(await validateImage(file)).toMatchObject({ format: "heic" });
+});
+
 describe("files that are not photos", () => {
   it("refuses an empty file", () => expectRefusal(new Uint8Array(), "photo_empty"));
 

@@ -13,7 +13,7 @@ import { detectImageFormat, type ImageFormat, toBuffer } from "./imageFormat";
 
 export interface ValidImage {
   format: ImageFormat;
-  /** Upright dimensions in pixels. */
+  /** Dimensions in pixels. They are upright, unless a HEIC has its rotation in EXIF alone. */
   width: number;
   height: number;
 }

@@ -1,6 +1,7 @@
 import sharp, { type Sharp } from "sharp";
 import { type Bitmap, openBitmap, renderBitmap } from "../../../../functions/src/images/bitmap";
 import { detectImageFormat } from "../../../../functions/src/images/imageFormat";
+import { applyOrientation } from "../../../../functions/src/images/orientation";
 import { measureGridDifference, sampleLuminanceGrid } from "./luminanceGrid";
 
 const PREVIEW_SIDE_PIXELS = 256;
@@ -43,12 +44,9 @@ async function decodeThumbnail(file: Buffer, orientation: number): Promise<Bitma
   // sharp would also render formats that uploads may not have, such as SVG.
   if (detectImageFormat(file) !== "jpeg") return null;
   try {
+    const thumbnail = sharp(file, { failOn: "error", limitInputPixels: MAX_THUMBNAIL_PIXELS });
     // A thumbnail has no orientation tag of its own: it takes the picture's.
-    const tagged = await sharp(file, { failOn: "error", limitInputPixels: MAX_THUMBNAIL_PIXELS })
-      .withMetadata({ orientation })
-      .tiff({ compression: "none" })
-      .toBuffer();
-    return await renderBitmap(sharp(tagged, { autoOrient: true }), PREVIEW_SIDE_PIXELS);
+    return await renderBitmap(await applyOrientation(thumbnail, orientation), PREVIEW_SIDE_PIXELS);
   } catch {
     return null;
   }

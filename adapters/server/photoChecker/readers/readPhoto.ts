@@ -8,7 +8,7 @@ import { type PhotoMetadata, readMetadata } from "./metadata";
 export interface Photo {
   file: Buffer;
   format: ImageFormat;
-  /** The original's upright dimensions. `bitmap` may be smaller. */
+  /** The original's dimensions, as in `ValidImage`. `bitmap` may be smaller. */
   width: number;
   height: number;
   bitmap: Bitmap;
