@@ -13,6 +13,7 @@ export const TILE_COLORS = { red: [200, 60, 40], blue: [40, 90, 200] };
 export const BOX_ORDERS = {
   apple: "dinf pitm iinf iref iprp idat iloc",
   samsung: "iinf pitm iprp iloc idat iref",
+  galaxyS24Fe: "pitm iinf iloc iprp idat iref",
   android: "iloc iinf pitm iprp idat iref",
   libheif: "pitm idat iloc iinf iprp iref",
 };

@@ -17,6 +17,9 @@ export interface Encoder {
   hasOptimizedHuffman?: boolean;
   hasCustomTables?: boolean;
   hasPackedTables?: boolean;
+  /** Uses the luminance quantization table for chrominance too. */
+  hasIdenticalTables?: boolean;
+  hasHuffmanTablesFirst?: boolean;
   hasRestartInterval?: boolean;
   hasJfifHeader?: boolean;
   /** Replaces the start of the luminance quantization table. Hexadecimal. */
@@ -81,7 +84,7 @@ export const CAMERAS = {
     thumbnailEncoder: { hasJfifHeader: true },
   },
   oneplus: {
-    exif: { make: "OnePlus", model: "IN2023" },
+    exif: { make: "OnePlus", model: "IN2023", hasUnsortedTags: true },
     encoder: { hasPackedTables: true },
     thumbnailEncoder: { hasPackedTables: true },
   },
@@ -119,12 +122,16 @@ export async function encodeJpeg(image: Sharp, encoder: Encoder = {}): Promise<B
   const source = await image.jpeg({ quality, optimiseCoding: hasOptimizedHuffman }).toBuffer();
   const { segments } = parseJpeg(source);
   const { quantizationTables, baselineFrame, huffmanTables, restartInterval } = JPEG_MARKERS;
-  const [{ payload: luminanceTable }] = segments;
+  const [{ payload: luminanceTable }, { payload: chrominanceTable }] = segments;
   luminanceTable.write(encoder.tablePrefix ?? "", 1, "hex");
   // The highest frequency is absent from the test pictures, so changing it changes no pixel.
   if (encoder.hasCustomTables) luminanceTable[luminanceTable.length - 1] += 1;
+  if (encoder.hasIdenticalTables) luminanceTable.copy(chrominanceTable, 1, 1);
 
-  const header = [quantizationTables, baselineFrame, huffmanTables].flatMap((marker) => {
+  const markers = encoder.hasHuffmanTablesFirst
+    ? [baselineFrame, huffmanTables, quantizationTables]
+    : [quantizationTables, baselineFrame, huffmanTables];
+  const header = markers.flatMap((marker) => {
     const payloads = segments
       .filter((segment) => segment.marker === marker)
       .map(({ payload }) => payload);

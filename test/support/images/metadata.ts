@@ -12,6 +12,7 @@ export interface ExifFields {
   width?: number;
   height?: number;
   makerNote?: string;
+  hasUnsortedTags?: boolean;
   thumbnail?: Buffer;
 }
 
@@ -64,6 +65,7 @@ export function buildExif(fields: ExifFields): Buffer {
     [0x0132, fields.modifiedAt],
     [0x8769, OFFSETS.exif],
   ];
+  if (fields.hasUnsortedTags) imageEntries.reverse();
   writeDirectory(tiff, OFFSETS.image, imageEntries, thumbnail && OFFSETS.thumbnailDirectory);
   writeDirectory(tiff, OFFSETS.exif, [
     [0x9003, fields.capturedAt],

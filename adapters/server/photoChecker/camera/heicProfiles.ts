@@ -5,7 +5,7 @@ import type { MakerFamily } from "./makerFamily";
 /** Each writer has its own box order. libheif, which converters use, has none of these. */
 const HEIC_BOX_ORDERS = {
   apple: "dinf pitm iinf iref iprp idat iloc",
-  samsung: "iinf pitm iprp iloc idat iref",
+  samsung: ["iinf pitm iprp iloc idat iref", "pitm iinf iloc iprp idat iref"],
   android: "iloc iinf pitm iprp idat iref",
 };
 
@@ -25,7 +25,7 @@ export function matchesHeicProfile(
         (hasThumbnailItem || hasDepthMap)
       );
     case "samsung":
-      return boxOrder === HEIC_BOX_ORDERS.samsung && hasThumbnailItem;
+      return HEIC_BOX_ORDERS.samsung.includes(boxOrder) && hasThumbnailItem;
     case "android":
       // Any app can use Android's writer, so the EXIF thumbnail has to vouch for the picture.
       return boxOrder === HEIC_BOX_ORDERS.android && camera.thumbnail !== undefined;

@@ -1,4 +1,4 @@
-import type { JpegEncoding } from "../readers/jpegEncoding";
+import { type JpegEncoding, readJpegEncoding } from "../readers/jpegEncoding";
 import type { PhotoMetadata } from "../readers/metadata";
 import { readXmpValues } from "../readers/xmp";
 import type { MakerFamily } from "./makerFamily";
@@ -10,6 +10,7 @@ interface JpegEvidence extends PhotoMetadata {
 
 /** The start of the luminance table of Google's camera app, the same from Pixel 3 to Pixel 10. */
 const HDR_PLUS_TABLE_PREFIX = "03030402050101040401010404040103";
+const OLD_QUALCOMM_THUMBNAIL = { longSidePixels: 512, libjpegQuality: 75 };
 
 /** iPhones use a hardware encoder with Apple's own tables, for the thumbnail too. */
 function isAppleJpeg({ image, thumbnail, camera }: JpegEvidence): boolean {
@@ -43,32 +44,39 @@ function isGalaxyJpeg({ image, thumbnail, samsungTrailer }: JpegEvidence): boole
   );
 }
 
-/** Huawei and others use libjpeg's layout with restart markers, which no library defaults to. */
-function isRestartMarkerJpeg({ image, thumbnail, camera }: JpegEvidence): boolean {
-  const hasVendorTables = image.libjpegQuality === null && camera.makerNoteHeader !== "";
-  return image.hasRestartInterval && (hasVendorTables || thumbnail.hasRestartInterval);
+/** Huawei and others use libjpeg's layout with restart markers and their own tables. */
+function isRestartMarkerJpeg({ image, camera }: JpegEvidence): boolean {
+  return image.hasRestartInterval && image.libjpegQuality === null && camera.makerNoteHeader !== "";
 }
 
-/** A hardware encoder wrote both images. Libraries that pack their tables add a JFIF header. */
-function isHardwareJpeg({ image, thumbnail }: JpegEvidence): boolean {
-  return [image, thumbnail].every(
-    ({ tableLayout, appIdentifiers }) =>
-      tableLayout === "packed" && !appIdentifiers.includes("JFIF"),
-  );
+/** Apart from Go's, the libraries that pack their tables add a JFIF header. */
+function isHardwareEncoding({ tableLayout, appIdentifiers }: JpegEncoding): boolean {
+  return tableLayout === "packed" && !appIdentifiers.includes("JFIF");
 }
 
-/** Go's encoder writes the same stream as Qualcomm's, which is plausible in a phone only. */
-function isDedicatedCameraJpeg(evidence: JpegEvidence): boolean {
-  const { libjpegQuality, subsampling, hasRestartInterval } = evidence.image;
-  const resemblesGo = libjpegQuality !== null && subsampling === "4:2:0" && !hasRestartInterval;
-  return isHardwareJpeg(evidence) && !resemblesGo;
+function resemblesGo({ libjpegQuality, subsampling, hasRestartInterval }: JpegEncoding): boolean {
+  return libjpegQuality !== null && subsampling === "4:2:0" && !hasRestartInterval;
+}
+
+function isDedicatedCameraJpeg({ image, thumbnail }: JpegEvidence): boolean {
+  return isHardwareEncoding(image) && isHardwareEncoding(thumbnail) && !resemblesGo(image);
+}
+
+/** Qualcomm's encoder writes the same stream as Go's, so its files need a second trait. */
+function isPhoneHardwareJpeg({ image, thumbnail, camera, samsungTrailer }: JpegEvidence): boolean {
+  if (!isHardwareEncoding(image) || !isHardwareEncoding(thumbnail)) return false;
+  if (!resemblesGo(image) || !resemblesGo(thumbnail)) return true;
+  const hasOldQualcommThumbnail =
+    thumbnail.longSidePixels === OLD_QUALCOMM_THUMBNAIL.longSidePixels &&
+    thumbnail.libjpegQuality === OLD_QUALCOMM_THUMBNAIL.libjpegQuality;
+  return camera.hasUnsortedTags || samsungTrailer.has("Image_UTC_Data") || hasOldQualcommThumbnail;
 }
 
 const PROFILES: Record<MakerFamily, ((evidence: JpegEvidence) => boolean)[]> = {
   apple: [isAppleJpeg],
   google: [isHdrPlusJpeg],
-  samsung: [isGalaxyJpeg, isHardwareJpeg, isHdrPlusJpeg],
-  android: [isHardwareJpeg, isRestartMarkerJpeg, isHdrPlusJpeg],
+  samsung: [isGalaxyJpeg, isPhoneHardwareJpeg, isHdrPlusJpeg],
+  android: [isPhoneHardwareJpeg, isRestartMarkerJpeg, isHdrPlusJpeg],
   other: [isDedicatedCameraJpeg],
 };
 
@@ -76,16 +84,38 @@ function isCameraEncoding({ tableLayout, subsampling, appIdentifiers }: JpegEnco
   return tableLayout !== "other" && subsampling !== "other" && !appIdentifiers.includes("Adobe");
 }
 
-/** True if the JPEG is encoded in one of the ways that the cameras of `family` encode. */
-export function matchesJpegProfile(family: MakerFamily, evidence: JpegEvidence): boolean {
+/**
+ * Without a thumbnail, a packed layout is not enough, because iOS apps export it too. They write
+ * neither 4:2:2 nor Samsung's trailer.
+ */
+function isOriginalWithoutThumbnail(
+  family: MakerFamily,
+  image: JpegEncoding,
+  { samsungTrailer }: PhotoMetadata,
+): boolean {
+  if (!isHardwareEncoding(image)) return false;
+  if (family === "samsung") return samsungTrailer.has("Image_UTC_Data");
+  return family === "other" && image.subsampling === "4:2:2";
+}
+
+/** True if `image` is encoded in one of the ways that the cameras of `family` encode. */
+export function matchesJpegProfile(
+  family: MakerFamily,
+  image: JpegEncoding,
+  metadata: PhotoMetadata,
+): boolean {
   // Cameras start with EXIF. Libraries start with JFIF, and exiftool leaves that in front.
-  const [firstIdentifier] = evidence.image.appIdentifiers;
+  const [firstIdentifier] = image.appIdentifiers;
   const hasCameraHeader =
     firstIdentifier === "Exif" || (family === "apple" && firstIdentifier === "AMPF");
+  if (!hasCameraHeader || !isCameraEncoding(image)) return false;
+  // An iPhone may encode its thumbnail with ImageIO, but never its picture.
+  if (image.tableLayout === "imageIo") return false;
+  if (!metadata.camera.thumbnail) return isOriginalWithoutThumbnail(family, image, metadata);
+
+  const thumbnail = readJpegEncoding(metadata.camera.thumbnail);
   return (
-    hasCameraHeader &&
-    isCameraEncoding(evidence.image) &&
-    isCameraEncoding(evidence.thumbnail) &&
-    PROFILES[family].some((matchesProfile) => matchesProfile(evidence))
+    isCameraEncoding(thumbnail) &&
+    PROFILES[family].some((matchesProfile) => matchesProfile({ ...metadata, image, thumbnail }))
   );
 }

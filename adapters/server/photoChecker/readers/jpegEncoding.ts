@@ -7,17 +7,19 @@ import {
 /** What a JPEG's encoder chose. Copying metadata onto a file changes none of it. */
 export interface JpegEncoding {
   /**
-   * Both layouts are baseline colour with the standard Huffman tables. "packed" has one segment
-   * for each kind of table, as hardware writes. "split" has one for each table, as libjpeg writes.
-   * Progressive and optimized files are "other": a camera has no time for the second pass.
+   * "packed" has one segment for each kind of table, as hardware writes. "split" has one for each
+   * table, as libjpeg writes. "imageIo" is split with the Huffman tables first, as Apple's software
+   * writes. All three are baseline colour with the standard Huffman tables. "other" is FFmpeg's
+   * output and any progressive or optimized file: a camera has no time for the second pass.
    */
-  tableLayout: "packed" | "split" | "other";
+  tableLayout: "packed" | "split" | "imageIo" | "other";
   /** The luminance quantization table in zigzag order, as hexadecimal digits. */
   luminanceTable: string;
   /** The libjpeg quality that yields `luminanceTable`, or null for a custom table. */
   libjpegQuality: number | null;
   subsampling: "4:2:0" | "4:2:2" | "other";
   hasRestartInterval: boolean;
+  longSidePixels: number;
   /** The identifiers of the APP segments in file order, such as "Exif", "JFIF" and "Adobe". */
   appIdentifiers: string[];
 }
@@ -31,7 +33,8 @@ const STANDARD_LUMINANCE_TABLE = [
 /** The combined payload length of the four Huffman tables in T.81, Annex K. */
 const STANDARD_HUFFMAN_LENGTH = 416;
 const QUANTIZATION_TABLE_LENGTH = 65;
-const LUMINANCE_SAMPLING_OFFSET = 7;
+const FFMPEG_DC_QUANTIZER = 8;
+const FRAME_OFFSETS = { height: 1, width: 3, luminanceSampling: 7 };
 /** 0x12 is 4:2:2 after a lossless quarter turn. */
 const SUBSAMPLINGS: Record<number, JpegEncoding["subsampling"]> = {
   0x22: "4:2:0",
@@ -53,11 +56,32 @@ function getPayloads(segments: JpegSegment[], marker: number): Buffer[] {
   return segments.filter((segment) => segment.marker === marker).map(({ payload }) => payload);
 }
 
-function getTableLayout(quantization: Buffer[], huffman: Buffer[]): JpegEncoding["tableLayout"] {
+/** FFmpeg packs its tables as hardware does, but has one quantization table, which it may repeat. */
+function hasFfmpegTables(tables: Buffer): boolean {
+  if (tables.length < 2 * QUANTIZATION_TABLE_LENGTH) return true;
+  const luminance = tables.subarray(1, QUANTIZATION_TABLE_LENGTH);
+  const chrominance = tables.subarray(QUANTIZATION_TABLE_LENGTH + 1);
+  return luminance[0] === FFMPEG_DC_QUANTIZER && luminance.equals(chrominance);
+}
+
+function getTableLayout(segments: JpegSegment[]): JpegEncoding["tableLayout"] {
+  const quantization = getPayloads(segments, JPEG_MARKERS.quantizationTables);
+  const huffman = getPayloads(segments, JPEG_MARKERS.huffmanTables);
   if (Buffer.concat(huffman).length !== STANDARD_HUFFMAN_LENGTH) return "other";
-  if (Buffer.concat(quantization).length < 2 * QUANTIZATION_TABLE_LENGTH) return "other";
+  if (hasFfmpegTables(Buffer.concat(quantization))) return "other";
   if (quantization.length === 1 && huffman.length === 1) return "packed";
-  return quantization.length === 2 && huffman.length === 4 ? "split" : "other";
+  if (quantization.length !== 2 || huffman.length !== 4) return "other";
+  const markers = segments.map(({ marker }) => marker);
+  const hasLibjpegOrder =
+    markers.indexOf(JPEG_MARKERS.quantizationTables) < markers.indexOf(JPEG_MARKERS.huffmanTables);
+  return hasLibjpegOrder ? "split" : "imageIo";
+}
+
+/** Returns 0 if `frame` is missing or truncated, as it can be in a thumbnail. */
+function readLongSide(frame: Buffer | undefined): number {
+  if (!frame || frame.length < FRAME_OFFSETS.luminanceSampling) return 0;
+  const { width, height } = FRAME_OFFSETS;
+  return Math.max(frame.readUInt16BE(width), frame.readUInt16BE(height));
 }
 
 function getAppIdentifier({ payload }: JpegSegment): string {
@@ -70,15 +94,15 @@ function getAppIdentifier({ payload }: JpegSegment): string {
 export function readJpegEncoding(file: Buffer): JpegEncoding {
   const { segments } = parseJpeg(file);
   const [frame] = getPayloads(segments, JPEG_MARKERS.baselineFrame);
-  const quantization = getPayloads(segments, JPEG_MARKERS.quantizationTables);
-  const huffman = getPayloads(segments, JPEG_MARKERS.huffmanTables);
-  const luminanceTable = quantization[0]?.toString("hex", 1, QUANTIZATION_TABLE_LENGTH) ?? "";
+  const [quantization] = getPayloads(segments, JPEG_MARKERS.quantizationTables);
+  const luminanceTable = quantization?.toString("hex", 1, QUANTIZATION_TABLE_LENGTH) ?? "";
   return {
-    tableLayout: frame ? getTableLayout(quantization, huffman) : "other",
+    tableLayout: frame ? getTableLayout(segments) : "other",
     luminanceTable,
     libjpegQuality: LIBJPEG_QUALITIES.get(luminanceTable) ?? null,
-    subsampling: SUBSAMPLINGS[frame?.[LUMINANCE_SAMPLING_OFFSET] ?? 0] ?? "other",
+    subsampling: SUBSAMPLINGS[frame?.[FRAME_OFFSETS.luminanceSampling] ?? 0] ?? "other",
     hasRestartInterval: getPayloads(segments, JPEG_MARKERS.restartInterval).length > 0,
+    longSidePixels: readLongSide(frame),
     appIdentifiers: segments
       .filter(({ marker }) => marker >= JPEG_MARKERS.app0 && marker <= JPEG_MARKERS.app15)
       .map(getAppIdentifier),

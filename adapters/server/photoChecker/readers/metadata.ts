@@ -18,6 +18,8 @@ export interface CameraDetails {
   orientation: number;
   /** The first bytes of the maker note, which name its format. */
   makerNoteHeader: string;
+  /** True if the tags are not in ascending order. exiftool and piexif sort what they write. */
+  hasUnsortedTags: boolean;
   thumbnail?: Buffer;
 }
 
@@ -37,6 +39,7 @@ export interface PhotoMetadata {
 
 const MAX_DECOMPRESSED_BYTES = 8 * 1024 * 1024;
 const MAKER_NOTE_HEADER_LENGTH = 16;
+const SORTED_TAG_NAMES = ["Make", "Model", "Orientation", "XResolution", "YResolution", "DateTime"];
 const XMP_COMMENT_PROPERTIES = ["Credit", "description", "UserComment"];
 
 async function loadTags(file: Buffer): Promise<ExpandedTags | null> {
@@ -65,6 +68,12 @@ function getRawText(tag: unknown): string {
   return (isBytes ? Buffer.from(values).toString() : values.join("")).replaceAll("\0", "");
 }
 
+/** ExifReader adds the keys of `exif` in file order. */
+function hasUnsortedTags(exif: object): boolean {
+  const fileOrder = Object.keys(exif).filter((name) => SORTED_TAG_NAMES.includes(name));
+  return fileOrder.join() !== SORTED_TAG_NAMES.filter((name) => name in exif).join();
+}
+
 function getCameraDetails({ exif = {}, Thumbnail }: ExpandedTags): CameraDetails {
   return {
     make: getText(exif.Make),
@@ -77,6 +86,7 @@ function getCameraDetails({ exif = {}, Thumbnail }: ExpandedTags): CameraDetails
     // Some Android phones write 0, which is not a valid orientation.
     orientation: exif.Orientation?.value || 1,
     makerNoteHeader: getRawText(exif.MakerNote).slice(0, MAKER_NOTE_HEADER_LENGTH),
+    hasUnsortedTags: hasUnsortedTags(exif),
     thumbnail: Thumbnail?.base64 ? Buffer.from(Thumbnail.base64, "base64") : undefined,
   };
 }

@@ -15,9 +15,20 @@ import { drawScene } from "../../../../test/support/images/pictures";
 import { readPhoto } from "../readers/readPhoto";
 import { checkCameraOriginal } from "./cameraOriginal";
 
+const LUMINANCE_SAMPLING_OFFSET = 11;
+const SAMPLING_422 = 0x21;
+
 async function expectFinding(file, code) {
   expect(await checkCameraOriginal(await readPhoto(await file))).toMatchObject([{ code }]);
 }
+
+/** Software encoders that share traits with a camera's. */
+const SOFTWARE_ENCODERS = {
+  Go: { hasPackedTables: true },
+  FFmpeg: { hasPackedTables: true, hasIdenticalTables: true, tablePrefix: "08" },
+  "OpenCV with restart markers": { hasRestartInterval: true },
+  ImageIO: { hasCustomTables: true, hasRestartInterval: true, hasHuffmanTablesFirst: true },
+};
 
 describe.each(Object.entries(CAMERAS))("a JPEG with the EXIF of %s", (_, camera) => {
   it("passes when it is encoded as that camera encodes", async () => {
@@ -34,6 +45,57 @@ describe.each(Object.entries(CAMERAS))("a JPEG with the EXIF of %s", (_, camera)
   it("fails when libjpeg encoded it with the camera's own tables", async () => {
     const { tablePrefix, hasCustomTables } = camera.encoder;
     const file = buildCameraJpeg(camera, { encoder: { tablePrefix, hasCustomTables } });
+    await expectFinding(file, "camera_unconfirmed");
+  });
+
+  it.each(Object.entries(SOFTWARE_ENCODERS))(
+    "fails when %s encoded both images and a tool copied the EXIF",
+    async (_, encoder) => {
+      const file = buildCameraJpeg(camera, {
+        encoder,
+        thumbnailEncoder: encoder,
+        exif: { hasUnsortedTags: false },
+        trailer: undefined,
+      });
+      await expectFinding(file, "camera_unconfirmed");
+    },
+  );
+});
+
+describe("a JPEG from Qualcomm's encoder with sorted EXIF tags", () => {
+  it("passes with the thumbnail of the older firmware", async () => {
+    const file = buildCameraJpeg(CAMERAS.oneplus, {
+      exif: { hasUnsortedTags: false },
+      thumbnail: drawScene("portrait").resize(512, 512, { fit: "inside" }),
+      thumbnailEncoder: { hasPackedTables: true, quality: 75 },
+    });
+    await expectFinding(file, "camera_original");
+  });
+
+  it("passes with Samsung's trailer", async () => {
+    const { encoder, thumbnailEncoder } = CAMERAS.oneplus;
+    const file = buildCameraJpeg(CAMERAS.galaxy, { encoder, thumbnailEncoder });
+    await expectFinding(file, "camera_original");
+  });
+});
+
+describe("a JPEG with packed tables and no thumbnail", () => {
+  const changes = { encoder: CAMERAS.iphone.encoder, exif: { thumbnail: undefined } };
+
+  it("passes with Samsung's trailer", async () => {
+    await expectFinding(buildCameraJpeg(CAMERAS.galaxy, changes), "camera_original");
+  });
+
+  it("passes with a dedicated camera's 4:2:2 subsampling", async () => {
+    const photo = await readPhoto(await buildCameraJpeg(CAMERAS.casio, changes));
+    // sharp cannot encode 4:2:2, so the frame header is changed after decoding.
+    const frameOffset = photo.file.indexOf("ffc00011", 0, "hex");
+    photo.file[frameOffset + LUMINANCE_SAMPLING_OFFSET] = SAMPLING_422;
+    expect(await checkCameraOriginal(photo)).toMatchObject([{ code: "camera_original" }]);
+  });
+
+  it.each(Object.entries(CAMERAS))("fails as an iOS export of %s", async (_, camera) => {
+    const file = buildCameraJpeg(camera, { ...changes, trailer: undefined });
     await expectFinding(file, "camera_unconfirmed");
   });
 });
@@ -135,11 +197,9 @@ describe("the thumbnail", () => {
     await expectFinding(buildCameraJpeg(CAMERAS.iphone, { thumbnail }), "thumbnail_mismatch");
   });
 
-  it("must be present", async () => {
-    await expectFinding(
-      buildCameraJpeg(CAMERAS.iphone, { exif: { thumbnail: undefined } }),
-      "camera_unconfirmed",
-    );
+  it("may be encoded by ImageIO in an iPhone's file", async () => {
+    const file = buildCameraJpeg(CAMERAS.iphone, { thumbnailEncoder: SOFTWARE_ENCODERS.ImageIO });
+    await expectFinding(file, "camera_original");
   });
 });
 
@@ -152,6 +212,7 @@ describe("HEIC structure", () => {
     ["an iPhone original", iphone],
     ["an iPhone portrait with a depth map", { ...iphone, hasThumbnail: false, hasDepthMap: true }],
     ["a Galaxy original", galaxy],
+    ["a Galaxy S24 FE original", { ...galaxy, boxOrder: BOX_ORDERS.galaxyS24Fe }],
   ])("passes %s", (_, options) => expectFinding(buildHeic(options), "camera_original"));
 
   it("passes an Android original with a matching EXIF thumbnail", async () => {

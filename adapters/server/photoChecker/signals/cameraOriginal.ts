@@ -11,10 +11,7 @@ import type { Finding } from "../scoring";
 function isEncodedByCamera({ file, format, metadata }: Photo): boolean {
   const family = getMakerFamily(metadata.camera.make);
   if (format === "heic") return matchesHeicProfile(family, readHeifLayout(file), metadata);
-  if (format !== "jpeg" || !metadata.camera.thumbnail) return false;
-  const image = readJpegEncoding(file);
-  const thumbnail = readJpegEncoding(metadata.camera.thumbnail);
-  return matchesJpegProfile(family, { ...metadata, image, thumbnail });
+  return format === "jpeg" && matchesJpegProfile(family, readJpegEncoding(file), metadata);
 }
 
 /**
