@@ -1,5 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import { StatusBar } from "expo-status-bar";
+import { ErrorBoundary } from "react-error-boundary";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import PlatformRoot from "./components/kit/PlatformRoot";
 import ToastHost from "./components/kit/ToastHost";
@@ -14,6 +15,7 @@ import { SessionProvider, useSession } from "./context/SessionContext";
 import { useAppFonts } from "./hooks/useAppFonts";
 import RootNavigator from "./navigation/RootNavigator";
 import LaunchScreen from "./screens/LaunchScreen";
+import RenderErrorScreen from "./screens/RenderErrorScreen";
 import SessionErrorScreen from "./screens/SessionErrorScreen";
 
 // NetInfo's reachability probe would contact a third party. Our own requests decide instead.
@@ -59,7 +61,9 @@ export default function App({ services }: { services: Services }) {
       <SafeAreaProvider style={{ backgroundColor: colors.tint, overflow: "hidden" }}>
         <ServicesContext value={services}>
           <SessionProvider>
-            <SessionGate />
+            <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+              <SessionGate />
+            </ErrorBoundary>
           </SessionProvider>
         </ServicesContext>
         <ToastHost />

@@ -3,7 +3,7 @@ import * as z from "zod";
 /**
  * Who may call:
  * - `public`: anyone.
- * - `account`: any account that is not deleted.
+ * - `account`: every account that is not deleted.
  * - `unbanned`: as `account`, except banned accounts.
  * - `member`: an account in good standing.
  * - `moderator`: as `member`, with both the custom claim and the live role.

@@ -139,3 +139,22 @@ test("the browser's back button closes a profile, and the address never names it
 
   await expect(getCards(page, "Theo")).toBeVisible();
 });
+
+test("an exception in a render shows an error with a retry", async ({
+  server,
+  openAs,
+  consoleErrors,
+}) => {
+  consoleErrors.allowPattern(/TypeError: Cannot read properties of undefined/);
+  const [maya] = await createMembers(server, ["Maya", "Theo"]);
+  const page = await openAs(maya, {
+    beforeLoad: (newPage) =>
+      newPage.route("**/buildBatch", (route) => route.fulfill({ json: { result: {} } })),
+  });
+  await expect(page.getByText("Something went wrong on our side.")).toBeVisible();
+
+  await page.unroute("**/buildBatch");
+  await page.getByRole("button", { name: "Try again" }).click();
+
+  await expect(getCards(page, "Theo")).toBeVisible();
+});
