@@ -4,6 +4,7 @@ import { createDependencies } from "../../functions/src/dependencies";
 import { createMemberFactory } from "./members";
 import { createMemoryMediaStore } from "./memoryMediaStore";
 import { LISBON } from "./positions";
+import { retryClosedTransactions } from "./retryClosedTransactions";
 import { createServerActions } from "./serverActions";
 
 /** A Wednesday, so that a few days can pass within one Nudge week. */
@@ -40,6 +41,7 @@ export function createBackend(adapters = {}) {
     },
     ...adapters,
   });
+  retryClosedTransactions(dependencies.firestore);
 
   return {
     ...dependencies,
